@@ -1,0 +1,24 @@
+const NATIVE_SETUP = { setupFilesAfterEnv: ['<rootDir>/test/support/setupNative.ts'] };
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+    },
+    {
+      ...NATIVE_SETUP,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    },
+    {
+      ...NATIVE_SETUP,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/platforms/*.test.tsx'],
+    },
+  ],
+};

@@ -1,0 +1,88 @@
+import { ORIGIN, type Point, scalePoint, subtractPoints } from './point';
+import type { Pose } from './pose';
+import type { Rectangle, Size } from './rectangle';
+import { clamp } from './scalar';
+import { MAX_ZOOM, MIN_ZOOM, PLANE_HEIGHT, PLANE_WIDTH } from '../../constants/limits';
+
+/** Maps plane units to the points of a drawing area: screen = offset + plane × scale. */
+export interface Viewport extends Size {
+  readonly scale: number;
+  readonly offset: Point;
+}
+
+const PLANE_MARGIN_PT = 8;
+
+function getFitScale({ width, height }: Size, margin: number): number {
+  const planeWidth = Math.max(1, width - 2 * margin);
+  const planeHeight = Math.max(1, height - 2 * margin);
+  return Math.min(planeWidth / PLANE_WIDTH, planeHeight / PLANE_HEIGHT);
+}
+
+/** Centres a plane that fits the area; otherwise stops its edge at the area's margin. */
+function constrainOffset(offset: number, planeLength: number, areaLength: number): number {
+  const spareLength = areaLength - planeLength;
+  const minOffset = Math.min(spareLength / 2, spareLength - PLANE_MARGIN_PT);
+  const maxOffset = Math.max(spareLength / 2, PLANE_MARGIN_PT);
+  return clamp(offset, minOffset, maxOffset);
+}
+
+/** Shows the whole plane, centred. Sizes are truncated because native SVG views truncate theirs. */
+export function createFittedViewport(size: Size, margin = PLANE_MARGIN_PT): Viewport {
+  const width = Math.floor(size.width);
+  const height = Math.floor(size.height);
+  const scale = getFitScale({ width, height }, margin);
+  const offset = { x: (width - PLANE_WIDTH * scale) / 2, y: (height - PLANE_HEIGHT * scale) / 2 };
+  return { width, height, scale, offset };
+}
+
+export function getZoom(viewport: Viewport): number {
+  return viewport.scale / getFitScale(viewport, PLANE_MARGIN_PT);
+}
+
+export function isZoomed(viewport: Viewport): boolean {
+  return getZoom(viewport) > MIN_ZOOM;
+}
+
+/** Returns the viewport at `zoom` that shows `planePoint` as near to `screenPoint` as allowed. */
+export function anchorViewport(
+  viewport: Viewport,
+  planePoint: Point,
+  screenPoint: Point,
+  zoom = getZoom(viewport),
+): Viewport {
+  const scale = getFitScale(viewport, PLANE_MARGIN_PT) * clamp(zoom, MIN_ZOOM, MAX_ZOOM);
+  const { x, y } = subtractPoints(screenPoint, scalePoint(planePoint, scale));
+  const offset = {
+    x: constrainOffset(x, PLANE_WIDTH * scale, viewport.width),
+    y: constrainOffset(y, PLANE_HEIGHT * scale, viewport.height),
+  };
+  return { ...viewport, scale, offset };
+}
+
+export function toScreenPoint({ scale, offset }: Viewport, point: Point): Point {
+  return { x: offset.x + point.x * scale, y: offset.y + point.y * scale };
+}
+
+export function toPlanePoint({ scale, offset }: Viewport, point: Point): Point {
+  return { x: (point.x - offset.x) / scale, y: (point.y - offset.y) / scale };
+}
+
+export function toScreenPose(viewport: Viewport, pose: Pose): Pose {
+  return { position: toScreenPoint(viewport, pose.position), rotationDeg: pose.rotationDeg };
+}
+
+export function getScreenBounds({ width, height }: Size): Rectangle {
+  return { left: 0, top: 0, right: width, bottom: height };
+}
+
+/** Returns the part of the plane that is in view, in plane units. */
+export function getVisiblePlaneBounds(viewport: Viewport): Rectangle {
+  const topLeft = toPlanePoint(viewport, ORIGIN);
+  const bottomRight = toPlanePoint(viewport, { x: viewport.width, y: viewport.height });
+  return {
+    left: Math.max(0, topLeft.x),
+    top: Math.max(0, topLeft.y),
+    right: Math.min(PLANE_WIDTH, bottomRight.x),
+    bottom: Math.min(PLANE_HEIGHT, bottomRight.y),
+  };
+}
