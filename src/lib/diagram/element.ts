@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { memoizeByIdentity } from '../collections/memoize';
-import { createCircle, createPointShape, createSegment, type Shape } from '../geometry/shape';
+import {
+  createCircle,
+  createPointShape,
+  createSegment,
+  type Segment,
+  type Shape,
+} from '../geometry/shape';
 
 const coordinate = z.number();
 const radius = z.number().positive();
@@ -59,13 +65,22 @@ export function createElement(shape: Shape, metadata: ElementMetadata): DiagramE
   }
 }
 
+export function decodeSegment([x1, y1, x2, y2]: readonly [
+  number,
+  number,
+  number,
+  number,
+]): Segment {
+  return createSegment({ x: x1, y: y1 }, { x: x2, y: y2 });
+}
+
 function decodeShape({ type, data }: DiagramElement): Shape {
   const firstPoint = { x: data[0], y: data[1] };
   switch (type) {
     case 'point':
       return createPointShape(firstPoint);
     case 'segment':
-      return createSegment(firstPoint, { x: data[2], y: data[3] });
+      return decodeSegment(data);
     case 'circle':
       return createCircle(firstPoint, data[2]);
     case 'arc':

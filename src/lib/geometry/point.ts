@@ -1,4 +1,4 @@
-import { normalizeDeg, toDegrees, toRadians } from './angle';
+import { getRotationDeg, normalizeDeg, toDegrees, toRadians } from './angle';
 import { EPSILON, interpolate } from './scalar';
 
 /** A position or a displacement. The y axis points down. */
@@ -62,4 +62,9 @@ export function rotatePoint(point: Point, pivot: Point, rotationDeg: number): Po
   const sine = Math.sin(toRadians(rotationDeg));
   const { x, y } = subtractPoints(point, pivot);
   return { x: pivot.x + x * cosine - y * sine, y: pivot.y + x * sine + y * cosine };
+}
+
+/** Returns the signed angle at `vertex` from the arm through `from` to the arm through `to`. */
+export function getAngleDeg(from: Point, vertex: Point, to: Point): number {
+  return getRotationDeg(getDirectionDeg(vertex, from), getDirectionDeg(vertex, to));
 }

@@ -1,8 +1,17 @@
 import { intersectCurves } from './intersection';
-import { interpolatePoints, type Point } from './point';
+import { getPolarPoint, interpolatePoints, type Point } from './point';
 import { getNearestPoint } from './projection';
 import { clamp, EPSILON } from './scalar';
-import { createSegment, isCurve, type Segment, type Shape } from './shape';
+import {
+  createSegment,
+  getAngleRange,
+  getDefiningPoints,
+  isCircularCurve,
+  isCurve,
+  isDirectionOnArc,
+  type Segment,
+  type Shape,
+} from './shape';
 import { PLANE_HEIGHT, PLANE_WIDTH } from '../../constants/limits';
 
 export interface Size {
@@ -23,6 +32,8 @@ export const PLANE_BOUNDS: Rectangle = {
   right: PLANE_WIDTH,
   bottom: PLANE_HEIGHT,
 };
+
+export const PLANE_CENTER: Point = { x: PLANE_WIDTH / 2, y: PLANE_HEIGHT / 2 };
 
 export function getRectangleCenter({ left, top, right, bottom }: Rectangle): Point {
   return { x: (left + right) / 2, y: (top + bottom) / 2 };
@@ -92,4 +103,27 @@ export function overlapsShape(bounds: Rectangle, shape: Shape): boolean {
     createSegment({ x: left, y: bottom }, { x: left, y: top }),
   ];
   return isCurve(shape) && sides.some((side) => intersectCurves(side, shape).length > 0);
+}
+
+function getExtremePoints(shape: Shape): Point[] {
+  if (!isCircularCurve(shape)) return getDefiningPoints(shape);
+  const quadrantsDeg = [0, 90, 180, 270].filter(
+    (directionDeg) => shape.type === 'circle' || isDirectionOnArc(shape, directionDeg),
+  );
+  return [...getAngleRange(shape), ...quadrantsDeg].map((directionDeg) =>
+    getPolarPoint(shape.center, shape.radius, directionDeg),
+  );
+}
+
+/** Returns the bounding box of at least one shape, cut to the plane. */
+export function getBoundsOnPlane(shapes: readonly Shape[]): Rectangle {
+  const points = shapes.flatMap(getExtremePoints).map((point) => clampPoint(PLANE_BOUNDS, point));
+  const xs = points.map((point) => point.x);
+  const ys = points.map((point) => point.y);
+  return {
+    left: Math.min(...xs),
+    top: Math.min(...ys),
+    right: Math.max(...xs),
+    bottom: Math.max(...ys),
+  };
 }

@@ -57,6 +57,10 @@ export function createArc(
   return { type: 'arc', center, radius, startDeg, endDeg: startDeg + sweepDeg };
 }
 
+export function isPointShape(shape: Shape): shape is PointShape {
+  return shape.type === 'point';
+}
+
 export function isCurve(shape: Shape): shape is Curve {
   return shape.type !== 'point';
 }

@@ -1,6 +1,6 @@
 import { ORIGIN, type Point, scalePoint, subtractPoints } from './point';
 import type { Pose } from './pose';
-import type { Rectangle, Size } from './rectangle';
+import { getRectangleCenter, PLANE_BOUNDS, type Rectangle, type Size } from './rectangle';
 import { clamp } from './scalar';
 import { MAX_ZOOM, MIN_ZOOM, PLANE_HEIGHT, PLANE_WIDTH } from '../../constants/limits';
 
@@ -11,11 +11,13 @@ export interface Viewport extends Size {
 }
 
 const PLANE_MARGIN_PT = 8;
+/** Stops a crop from magnifying a single point or a flat figure without limit. */
+const MIN_CROP_LENGTH = 200;
 
-function getFitScale({ width, height }: Size, margin: number): number {
-  const planeWidth = Math.max(1, width - 2 * margin);
-  const planeHeight = Math.max(1, height - 2 * margin);
-  return Math.min(planeWidth / PLANE_WIDTH, planeHeight / PLANE_HEIGHT);
+function getFitScale(size: Size, { left, top, right, bottom }: Rectangle): number {
+  const getAxisScale = (screenLength: number, planeLength: number) =>
+    Math.max(1, screenLength - 2 * PLANE_MARGIN_PT) / Math.max(MIN_CROP_LENGTH, planeLength);
+  return Math.min(getAxisScale(size.width, right - left), getAxisScale(size.height, bottom - top));
 }
 
 /** Centres a plane that fits the area; otherwise stops its edge at the area's margin. */
@@ -26,17 +28,21 @@ function constrainOffset(offset: number, planeLength: number, areaLength: number
   return clamp(offset, minOffset, maxOffset);
 }
 
-/** Shows the whole plane, centred. Sizes are truncated because native SVG views truncate theirs. */
-export function createFittedViewport(size: Size, margin = PLANE_MARGIN_PT): Viewport {
+/** Shows `bounds`, centred. The size is truncated because native SVG views truncate theirs. */
+export function createCroppedViewport(size: Size, bounds: Rectangle): Viewport {
   const width = Math.floor(size.width);
   const height = Math.floor(size.height);
-  const scale = getFitScale({ width, height }, margin);
-  const offset = { x: (width - PLANE_WIDTH * scale) / 2, y: (height - PLANE_HEIGHT * scale) / 2 };
-  return { width, height, scale, offset };
+  const scale = getFitScale({ width, height }, bounds);
+  const center = scalePoint(getRectangleCenter(bounds), scale);
+  return { width, height, scale, offset: subtractPoints({ x: width / 2, y: height / 2 }, center) };
+}
+
+export function createFittedViewport(size: Size): Viewport {
+  return createCroppedViewport(size, PLANE_BOUNDS);
 }
 
 export function getZoom(viewport: Viewport): number {
-  return viewport.scale / getFitScale(viewport, PLANE_MARGIN_PT);
+  return viewport.scale / getFitScale(viewport, PLANE_BOUNDS);
 }
 
 export function isZoomed(viewport: Viewport): boolean {
@@ -50,7 +56,7 @@ export function anchorViewport(
   screenPoint: Point,
   zoom = getZoom(viewport),
 ): Viewport {
-  const scale = getFitScale(viewport, PLANE_MARGIN_PT) * clamp(zoom, MIN_ZOOM, MAX_ZOOM);
+  const scale = getFitScale(viewport, PLANE_BOUNDS) * clamp(zoom, MIN_ZOOM, MAX_ZOOM);
   const { x, y } = subtractPoints(screenPoint, scalePoint(planePoint, scale));
   const offset = {
     x: constrainOffset(x, PLANE_WIDTH * scale, viewport.width),
