@@ -24,19 +24,19 @@ export interface TextStyle {
   readonly fill: string;
 }
 
-/** Text centred on `center` and rotated about it. */
+/** Text centred on the origin of `pose`. */
 export interface TextNode {
   readonly kind: 'text';
   readonly text: string;
-  readonly center: Point;
-  readonly rotationDeg: number;
+  readonly pose: Pose;
   readonly style: TextStyle;
 }
 
-/** Children drawn in the local coordinates of `pose`. */
+/** Children drawn in the local coordinates of `pose`, magnified by `scale`. */
 export interface GroupNode {
   readonly kind: 'group';
   readonly pose: Pose;
+  readonly scale: number;
   readonly children: Artwork;
 }
 
@@ -55,15 +55,15 @@ export function createText(
   style: TextStyle,
   rotationDeg = 0,
 ): TextNode {
-  return { kind: 'text', text, center, rotationDeg, style };
+  return { kind: 'text', text, pose: { position: center, rotationDeg }, style };
 }
 
-export function createGroup(pose: Pose, children: Artwork): GroupNode {
-  return { kind: 'group', pose, children };
+export function createGroup(pose: Pose, children: Artwork, scale = 1): GroupNode {
+  return { kind: 'group', pose, scale, children };
 }
 
-export function formatTransform({ position, rotationDeg }: Pose): string {
-  return `translate(${position.x.toFixed(2)} ${position.y.toFixed(2)}) rotate(${rotationDeg.toFixed(3)})`;
+export function formatTransform({ position: { x, y }, rotationDeg }: Pose, scale = 1): string {
+  return `translate(${x.toFixed(2)} ${y.toFixed(2)}) rotate(${rotationDeg.toFixed(3)}) scale(${scale})`;
 }
 
 const INTER_CAP_HEIGHT_RATIO = 0.727;

@@ -1,5 +1,6 @@
 import { getSizeScale } from './display';
 import { sizes, spacing } from '../../constants/theme';
+import { createRange } from '../collections/createRange';
 import { findMinimum } from '../collections/findMinimum';
 import { getDistance, getPolarPoint, type Point } from '../geometry/point';
 import {
@@ -12,8 +13,8 @@ import { getScreenBounds, isZoomed, type Viewport } from '../geometry/viewport';
 
 /** Keeps handles out of the zones where the system takes edge swipes. */
 const HANDLE_MARGIN_PT = 24;
-const SEARCH_DIRECTIONS_DEG = Array.from({ length: 12 }, (_, index) => index * 30);
-const SEARCH_DISTANCES_PT = [24, 48, 72, 96, 120];
+const SEARCH_DIRECTIONS_DEG = createRange(0, 330, 30);
+const SEARCH_DISTANCES_PT = createRange(24, 120, 24);
 
 export function getHandleBounds(viewport: Viewport): Rectangle {
   return insetRectangle(getScreenBounds(viewport), HANDLE_MARGIN_PT);

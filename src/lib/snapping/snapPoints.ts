@@ -7,7 +7,7 @@ import { getDistance, type Point } from '../geometry/point';
 import { getDistanceToShape, getNearestPoint, isNearShape } from '../geometry/projection';
 import { clampPoint, isOnPlane, PLANE_BOUNDS } from '../geometry/rectangle';
 import { EXACT_DISTANCE } from '../geometry/scalar';
-import { type Curve, getDefiningPoints, isCurve } from '../geometry/shape';
+import { type Curve, getDefiningPoints, isCurve, isPointShape } from '../geometry/shape';
 
 /** Bounds the pairwise search where many curves pass close to the pointer. */
 const MAX_NEARBY_CURVE_COUNT = 24;
@@ -19,7 +19,7 @@ export const getSnapSources = memoizeByIdentity((elements: ElementList) => {
   const shapes = getShapes(elements);
   return {
     curves: shapes.filter(isCurve),
-    points: shapes.filter((shape) => shape.type === 'point').map((shape) => shape.position),
+    points: shapes.filter(isPointShape).map((shape) => shape.position),
     secondaryPoints: elements
       .filter(({ type, given }) => type === 'segment' || (type !== 'point' && !given))
       .flatMap((element) => getDefiningPoints(getShape(element)))
