@@ -5,6 +5,7 @@ export const colors = {
   card: '#FFFFFF',
   recessed: '#EEF0F3',
   border: '#DDE0E5',
+  controlOff: '#B6BECA',
   scrim: 'rgba(28, 28, 40, 0.45)',
 
   text: '#1C1C28',
@@ -94,9 +95,13 @@ export const typeScale = {
 export const sizes = {
   touchTarget: 44,
   button: 52,
+  tabBar: 56,
   progressTrack: 6,
   maxListWidth: 720,
   maxDialogWidth: 380,
 } as const;
 
 export const durations = { fast: 150, standard: 250, toastVisible: 4000 } as const;
+
+/** Caps the system text size in bars of fixed height, so they leave the drawing area its room. */
+export const MAX_BAR_FONT_SCALE = 1.15;

@@ -14,7 +14,7 @@ import { getSegmentDirectionDeg, type Segment } from '../geometry/shape';
 import { toScreenPoint } from '../geometry/viewport';
 import { type Display, getInkScale } from '../instruments/display';
 import type { Angle, Annotation } from '../questions/questionSchema';
-import { formatWholeDegrees } from '../text/format';
+import { formatMeasure } from '../text/format';
 
 const RIGHT_ANGLE_SIDE_PT = 12;
 const ANGLE_RADIUS_PT = 26;
@@ -94,7 +94,7 @@ function buildAngleSize(angle: Angle, display: Display): Artwork {
   const labelCenter = getPolarPoint(center, radius + 1.6 * fontSize, middleDeg);
   return [
     createStroke(buildArc(center, radius, startDeg, startDeg + sweepDeg), display),
-    createText(formatWholeDegrees(sweepDeg), labelCenter, {
+    createText(`${formatMeasure(Math.abs(sweepDeg))}°`, labelCenter, {
       font: 'medium',
       fontSize,
       fill: colors.success,

@@ -20,14 +20,14 @@ function scaleArtwork(artwork: Artwork, scale: number): Artwork {
 }
 
 /** Draws the app's mark, a compass over an arc, to fill a square of `size` without a background. */
-export function buildLogoArtwork(
-  size: number,
-  arcColor: string = instrumentColors.logoArc,
-): Artwork {
+export function buildLogoArtwork(size: number): Artwork {
   const color = colors.textInverse;
   const rightLeg = LEFT_LEG.map(({ x, y }) => ({ x: LOGO_GRID_SIZE - x, y }));
   const artwork = [
-    createPath(buildArc({ x: 50, y: 22 }, 45, 48, 132), { stroke: arcColor, strokeWidth: 4 }),
+    createPath(buildArc({ x: 50, y: 22 }, 45, 48, 132), {
+      stroke: instrumentColors.logoArc,
+      strokeWidth: 4,
+    }),
     createPath(buildPolygon(...LEFT_LEG) + buildPolygon(...rightLeg), { fill: color }),
     createPath(buildCircle({ x: 50, y: 29 }, 6.8), { stroke: color, strokeWidth: 5.6 }),
     createPath(buildPolyline({ x: 50, y: 13 }, { x: 50, y: 20 }), {

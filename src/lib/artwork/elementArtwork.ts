@@ -1,6 +1,7 @@
 import type { Artwork } from './artwork';
-import { buildInkArtwork, type Ink } from './inkArtwork';
-import { buildLabelArtwork } from './labelArtwork';
+import { buildFeedbackArtwork } from './feedbackArtwork';
+import { buildInkArtwork } from './inkArtwork';
+import { buildLabels, getLabelOutline } from './labelArtwork';
 import { colors } from '../../constants/theme';
 import type { ElementList } from '../diagram/diagram';
 import { getGivenElements, getShape, getShapes, getUserElements } from '../diagram/element';
@@ -8,12 +9,9 @@ import { getBoundsOnPlane, type Size } from '../geometry/rectangle';
 import { isCurve, isPointShape } from '../geometry/shape';
 import { createCroppedViewport, type Viewport } from '../geometry/viewport';
 import { type Display, getInkScale } from '../instruments/display';
+import type { MarkResult } from '../marking/markResult';
 
 const THUMBNAIL_INK_SCALE = 0.6;
-
-export function getInk(display: Display, color: string): Ink {
-  return { viewport: display.viewport, inkScale: getInkScale(display), color };
-}
 
 /** Draws given elements in black and user elements in blue. */
 export function buildFigureArtwork(
@@ -33,13 +31,21 @@ export function buildFigureArtwork(
   ];
 }
 
-/** Draws the figure with its labels. */
-export function buildElementArtwork(elements: ElementList, display: Display): Artwork {
-  const inkScale = getInkScale(display);
-  return [
-    ...buildFigureArtwork(elements, display.viewport, inkScale),
-    ...buildLabelArtwork(elements, display.viewport, inkScale),
+/** Draws the figure with its labels and, after a check, its feedback marks. */
+export function buildElementArtwork(
+  elements: ElementList,
+  result: MarkResult | null,
+  display: Display,
+): Artwork {
+  const { viewport } = display;
+  const figure = buildFigureArtwork(elements, viewport, getInkScale(display));
+  const labels = buildLabels(elements, display);
+  if (!result) return [...figure, ...labels];
+  const obstacles = [
+    ...getShapes(elements),
+    ...labels.map((label) => getLabelOutline(label, viewport)),
   ];
+  return [...figure, ...buildFeedbackArtwork(result, obstacles, display), ...labels];
 }
 
 /** Draws the figure without labels, cropped to fill `size`. */

@@ -2,6 +2,7 @@ import { type Artwork, createPath, type PathStyle } from './artwork';
 import { buildCircle, buildCurve } from './pathData';
 import { isCircularCurve, isCurve, isPointShape, isSegment, type Shape } from '../geometry/shape';
 import { toScreenPoint, type Viewport } from '../geometry/viewport';
+import { type Display, getInkScale } from '../instruments/display';
 
 const SEGMENT_WIDTH_PT = 2;
 const ARC_WIDTH_PT = 1.4;
@@ -13,6 +14,10 @@ export interface Ink {
   readonly viewport: Viewport;
   readonly inkScale: number;
   readonly color: string;
+}
+
+export function getInk(display: Display, color: string): Ink {
+  return { viewport: display.viewport, inkScale: getInkScale(display), color };
 }
 
 function buildShapes(

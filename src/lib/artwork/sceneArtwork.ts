@@ -1,8 +1,7 @@
 import type { Artwork } from './artwork';
 import { buildCompassArtwork } from './compassArtwork';
-import { getInk } from './elementArtwork';
 import { buildSnapRing } from './indicatorArtwork';
-import { buildInkArtwork } from './inkArtwork';
+import { buildInkArtwork, getInk } from './inkArtwork';
 import { buildProtractorArtwork } from './protractorArtwork';
 import { buildRulerArtwork } from './rulerArtwork';
 import { colors } from '../../constants/theme';
@@ -33,12 +32,15 @@ function buildInstrument({ instrument, poses, stroke, reading }: Scene, display:
   }
 }
 
-/** Draws the moving parts of a demonstration, over its finished elements. */
+/** Draws the ink of the stroke in progress. */
+export function buildStrokeArtwork({ stroke }: Scene, display: Display): Artwork {
+  return stroke ? buildInkArtwork([stroke], getInk(display, colors.primary)) : [];
+}
+
+/** Draws the instrument in use, or the ring on a point that is being named. */
 export function buildSceneArtwork(scene: Scene, display: Display): Artwork {
-  const { stroke, highlightedPoint } = scene;
-  return [
-    ...(stroke ? buildInkArtwork([stroke], getInk(display, colors.primary)) : []),
-    ...buildInstrument(scene, display),
-    ...(highlightedPoint ? [buildSnapRing(highlightedPoint, display)] : []),
-  ];
+  const { highlightedPoint } = scene;
+  return highlightedPoint
+    ? [buildSnapRing(highlightedPoint, display)]
+    : buildInstrument(scene, display);
 }

@@ -1,15 +1,13 @@
 import { type Artwork, createPath } from './artwork';
 import { buildCompassArtwork } from './compassArtwork';
-import { buildFigureArtwork, getInk } from './elementArtwork';
 import { buildReadout, buildSnapRing } from './indicatorArtwork';
-import { buildHighlightArtwork, buildInkArtwork } from './inkArtwork';
+import { buildHighlightArtwork, buildInkArtwork, getInk } from './inkArtwork';
 import { buildCircle } from './pathData';
 import { buildProtractorArtwork } from './protractorArtwork';
 import { buildEdgeZoneArtwork, buildRulerArtwork } from './rulerArtwork';
 import { colors, sizes } from '../../constants/theme';
 import { getShape } from '../diagram/element';
 import { getMidpoint, getPolarPoint, type Point } from '../geometry/point';
-import { isNearShape } from '../geometry/projection';
 import { getSegmentLength } from '../geometry/shape';
 import { toScreenPoint } from '../geometry/viewport';
 import { getPencilTip } from '../instruments/compassLayout';
@@ -24,7 +22,6 @@ import { getPointers, getVisibleInstrument, type ToolState } from '../tools/tool
 
 const LENGTH_READOUT_DISTANCE_PT = 64;
 const LENGTH_READOUT_LEAN_DEG = 25;
-const MAGNIFIED_INK_SCALE = 0.6;
 
 function buildCompass({ poses: { compass }, interaction, ...display }: ToolState): Artwork {
   const artwork = buildCompassArtwork(compass, display.viewport);
@@ -121,21 +118,4 @@ export function buildDraftArtwork(state: ToolState): Artwork {
       return selected ? buildHighlightArtwork([getShape(selected)], ink) : [];
     }
   }
-}
-
-/** Draws everything within `screenRadius` of `planePoint`, for the magnifier. */
-export function buildMagnifiedArtwork(
-  state: ToolState,
-  planePoint: Point,
-  screenRadius: number,
-): Artwork {
-  const range = screenRadius / state.viewport.scale;
-  const nearbyElements = state.elements.filter((element) =>
-    isNearShape(getShape(element), planePoint, range),
-  );
-  return [
-    ...buildFigureArtwork(nearbyElements, state.viewport, MAGNIFIED_INK_SCALE),
-    ...(state.tool === 'protractor' ? buildProtractor(state) : []),
-    ...getActiveSnapPoints(state).map((point) => buildSnapRing(point, state)),
-  ];
 }

@@ -1,4 +1,4 @@
-import type { Operation } from './script';
+import type { Operation, OperationOf } from './script';
 import { getRotationDeg } from '../geometry/angle';
 import { getDirectionDeg, interpolatePoints, type Point } from '../geometry/point';
 import type { Pose } from '../geometry/pose';
@@ -18,7 +18,7 @@ const MIN_SWEEP_MS = 600;
 const SWEEP_MS_PER_DEG = 8;
 
 /** The compass picks the side that keeps its hinge in view in a drawing area of this size. */
-const REFERENCE_VIEWPORT = createFittedViewport({ width: 480, height: 360 });
+export const REFERENCE_VIEWPORT = createFittedViewport({ width: 480, height: 360 });
 
 /** The instruments and the unfinished ink at one moment. */
 export interface Scene {
@@ -34,8 +34,6 @@ export interface Motion {
   /** `progress` runs from 0 to 1, starting from `poses`. */
   readonly getScene: (poses: InstrumentPoses, progress: number) => Scene;
 }
-
-type OperationOf<Type extends Operation['type']> = Extract<Operation, { type: Type }>;
 
 function interpolatePose(from: Pose, to: Pose, progress: number): Pose {
   return {

@@ -36,6 +36,8 @@ export type Operation =
     }
   | { readonly type: 'markPoint' | 'namePoint'; readonly position: Point; readonly label?: string };
 
+export type OperationOf<Type extends Operation['type']> = Extract<Operation, { type: Type }>;
+
 export interface ScriptStep {
   readonly caption: string;
   readonly reason?: string;

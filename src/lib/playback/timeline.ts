@@ -5,7 +5,7 @@ import { createElement } from '../diagram/element';
 import { clamp } from '../geometry/scalar';
 import { getDefaultPoses } from '../instruments/poses';
 
-const READING_MS_PER_CHARACTER = 55;
+const READING_MS_PER_CHARACTER = 62;
 const MIN_PAUSE_MS = 300;
 const FINAL_PAUSE_MS = 3000;
 

@@ -4,7 +4,7 @@ import { findMinimum } from '../collections/findMinimum';
 import type { Diagram, DiagramStatus } from '../diagram/diagram';
 
 /** The state of each question that has a diagram, by question id. */
-type Progress = Readonly<Partial<Record<string, Pick<Diagram, 'status' | 'updatedAt'>>>>;
+type Progress = Readonly<Partial<Record<string, Pick<Diagram, 'status' | 'updatedAt'> | null>>>;
 
 export function getQuestionStatus(progress: Progress, question: Question): DiagramStatus {
   return progress[question.id]?.status ?? 'notStarted';

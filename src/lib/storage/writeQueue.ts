@@ -1,10 +1,15 @@
 import type { KeyValueStorage } from './keyValueStorage';
 import { AUTOSAVE_DELAY_MS } from '../../constants/limits';
 
+/** Produces the value to store when the write runs, or null to remove the key. */
+type PendingValue = () => string | null;
+
 export interface WriteQueue {
-  /** Replaces any pending operation on `key`. `serialize` runs when the write does. */
-  scheduleWrite(key: string, serialize: () => string): void;
+  /** Replaces any pending operation on `key`. */
+  scheduleWrite(key: string, getValue: PendingValue): void;
   scheduleRemoval(key: string): void;
+  /** Reads the value that `key` will have once the pending operations have succeeded. */
+  readLatest(key: string): Promise<string | null>;
   /** Runs the pending operations now. It never rejects. */
   flush(): Promise<void>;
 }
@@ -14,16 +19,17 @@ export interface WriteQueue {
  * An operation that fails stays pending, so the next change or flush retries it.
  */
 export function createWriteQueue(storage: KeyValueStorage, onFailure: () => void): WriteQueue {
-  const pendingOperations = new Map<string, () => Promise<void>>();
+  const pendingValues = new Map<string, PendingValue>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastFlush = Promise.resolve();
 
   async function runPendingOperations() {
     let hasFailed = false;
-    for (const [key, operation] of [...pendingOperations]) {
+    for (const [key, getValue] of [...pendingValues]) {
       try {
-        await operation();
-        if (pendingOperations.get(key) === operation) pendingOperations.delete(key);
+        const value = getValue();
+        await (value === null ? storage.remove(key) : storage.set(key, value));
+        if (pendingValues.get(key) === getValue) pendingValues.delete(key);
       } catch {
         hasFailed = true;
       }
@@ -37,17 +43,23 @@ export function createWriteQueue(storage: KeyValueStorage, onFailure: () => void
     return lastFlush;
   }
 
-  function scheduleOperation(key: string, operation: () => Promise<void>) {
+  function scheduleWrite(key: string, getValue: PendingValue) {
     // Deleting first moves the key to the end of the map's order.
-    pendingOperations.delete(key);
-    pendingOperations.set(key, operation);
+    pendingValues.delete(key);
+    pendingValues.set(key, getValue);
     clearTimeout(timer);
     timer = setTimeout(flush, AUTOSAVE_DELAY_MS);
   }
 
+  async function readLatest(key: string) {
+    const getValue = pendingValues.get(key);
+    return getValue ? getValue() : storage.get(key);
+  }
+
   return {
-    scheduleWrite: (key, serialize) => scheduleOperation(key, () => storage.set(key, serialize())),
-    scheduleRemoval: (key) => scheduleOperation(key, () => storage.remove(key)),
+    scheduleWrite,
+    scheduleRemoval: (key) => scheduleWrite(key, () => null),
+    readLatest,
     flush,
   };
 }

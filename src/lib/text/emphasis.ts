@@ -1,14 +1,12 @@
 /** Bundled copy marks point names with asterisks, as in `the midpoint of *AB*`. */
+const EMPHASIS_PATTERN = /\*([A-Z]+)\*/g;
 
-export interface TextRun {
-  readonly text: string;
-  readonly isEmphasized: boolean;
-}
-
-export function splitEmphasis(markup: string): TextRun[] {
-  return markup.split('*').map((text, index) => ({ text, isEmphasized: index % 2 === 1 }));
+export function splitEmphasis(markup: string): { text: string; isEmphasized: boolean }[] {
+  return markup
+    .split(EMPHASIS_PATTERN)
+    .map((text, index) => ({ text, isEmphasized: index % 2 === 1 }));
 }
 
 export function stripEmphasis(markup: string): string {
-  return markup.replaceAll('*', '');
+  return markup.replace(EMPHASIS_PATTERN, '$1');
 }

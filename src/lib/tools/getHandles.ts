@@ -14,8 +14,8 @@ export type HandleId =
 export interface Handle {
   readonly id: HandleId;
   readonly position: Point;
-  /** Rotation of the handle's icon. */
-  readonly rotationDeg?: number;
+  /** The direction that the handle moves in, if it has one. */
+  readonly directionDeg?: number;
 }
 
 /** Returns the handles of the visible instrument, in screen points. */
@@ -29,7 +29,7 @@ export function getHandles(state: ToolState): Handle[] {
         {
           id: 'compass-radius-handle',
           position: handles.pencilLeg,
-          rotationDeg: compass.rotationDeg,
+          directionDeg: compass.rotationDeg,
         },
         { id: 'compass-sweep-handle', position: handles.grip },
       ];

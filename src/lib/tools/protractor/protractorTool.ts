@@ -8,7 +8,12 @@ import {
   isSamePoint,
   type Point,
 } from '../../geometry/point';
-import { clampAlongPath, isOnPlane, PLANE_BOUNDS } from '../../geometry/rectangle';
+import {
+  clampAlongPath,
+  containsPoint,
+  insetRectangle,
+  PLANE_BOUNDS,
+} from '../../geometry/rectangle';
 import { clamp } from '../../geometry/scalar';
 import { toPlanePoint } from '../../geometry/viewport';
 import { findProtractorPart, getProtractorRadius } from '../../instruments/protractorLayout';
@@ -18,7 +23,7 @@ import { findSnapPoint } from '../../snapping/snapPoints';
 import { createPointDraft } from '../drafts';
 import type { Draft, OneFingerGesture, Tool, ToolState } from '../toolState';
 
-/** A mark that is off the plane moves to this fraction of the way to the plane's boundary. */
+/** A mark at or beyond the plane's boundary moves to this fraction of the way there. */
 const INSIDE_FRACTION = 0.92;
 
 /** Drafts the point at the rim for `degrees`, counted from the arm under the baseline. */
@@ -32,7 +37,7 @@ export function createAngleMarkDraft(state: ToolState, degrees: number): Draft {
   const markedAngle = getScaleAngle(protractor, elements, degrees);
   const radius = getProtractorRadius(viewport) / viewport.scale;
   const rimPoint = getPolarPoint(center, radius, markedAngle.startDeg + markedAngle.sweepDeg);
-  const point = isOnPlane(rimPoint)
+  const point = containsPoint(insetRectangle(PLANE_BOUNDS, getSnapDistance(viewport)), rimPoint)
     ? rimPoint
     : interpolatePoints(center, clampAlongPath(PLANE_BOUNDS, center, rimPoint), INSIDE_FRACTION);
   if (isSamePoint(point, center)) return { rejection: 'outsidePlane' };

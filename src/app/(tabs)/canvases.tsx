@@ -1,0 +1,1 @@
+export { CanvasesScreen as default } from '../../components/screens/canvases/CanvasesScreen';

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CompassOptions } from './CompassOptions';
+import { Instruction } from './Instruction';
+import { ProtractorOptions } from './ProtractorOptions';
+import { RulerOptions } from './RulerOptions';
+import { SelectOptions } from './SelectOptions';
+import { ShortcutTip } from './ShortcutTip';
+import { sizes, spacing } from '../../../../constants/theme';
+import { useToolState } from '../constructionContext';
+import { useLayoutMode } from '../useLayoutMode';
+
+export function OptionsBar() {
+  const { t } = useTranslation();
+  const tool = useToolState((state) => state.tool);
+  const isInPanel = useLayoutMode() === 'phoneLandscape';
+  return (
+    <View
+      testID="options-bar"
+      style={[styles.bar, isInPanel ? styles.wrapped : styles.fixedHeight]}
+    >
+      <ShortcutTip />
+      {tool === 'select' && <SelectOptions />}
+      {tool === 'ruler' && <RulerOptions />}
+      {tool === 'compass' && <CompassOptions />}
+      {tool === 'protractor' && <ProtractorOptions />}
+      {tool === 'point' && <Instruction>{t('options.pointInstruction')}</Instruction>}
+      {tool === 'eraser' && <Instruction>{t('options.eraserInstruction')}</Instruction>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fixedHeight: { height: sizes.touchTarget },
+  wrapped: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { surfaces } from './surfaces';
+import { Touchable } from './Touchable';
+import { colors, radii, spacing } from '../../constants/theme';
+
+interface RowCardProps {
+  readonly title: string;
+  /** What a screen reader says after the title. */
+  readonly description: string;
+  readonly tile: ReactNode;
+  readonly tileColor?: string;
+  /** The line under the title. */
+  readonly children: ReactNode;
+  /** A decoration at the end of the row. */
+  readonly accessory?: ReactNode;
+  /** A separate control at the end of the row. */
+  readonly action?: ReactNode;
+  readonly onPress: () => void;
+}
+
+export function RowCard({
+  title,
+  description,
+  tile,
+  tileColor = colors.background,
+  children,
+  accessory,
+  action,
+  onPress,
+}: RowCardProps) {
+  return (
+    <View style={[surfaces.card, styles.card]}>
+      <Touchable aria-label={`${title}, ${description}`} style={styles.content} onPress={onPress}>
+        <View style={[styles.tile, { backgroundColor: tileColor }]}>{tile}</View>
+        <View style={styles.text}>
+          <AppText weight="medium" numberOfLines={3}>
+            {title}
+          </AppText>
+          {children}
+        </View>
+        {accessory}
+      </Touchable>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md - 2,
+  },
+  tile: { borderRadius: radii.md, overflow: 'hidden' },
+  text: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,18 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// Only native modules are mocked. The app's own stand-ins are handed in by renderApp.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-video', () => jest.requireActual('./fakeVideoModule'));
+jest.mock('expo-haptics');
+jest.mock('expo-keep-awake');
+
+const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+
+beforeEach(() => jest.clearAllMocks());
+
+afterEach(() => {
+  expect(consoleSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+});
