@@ -1,7 +1,8 @@
 const NATIVE_SETUP = { setupFilesAfterEnv: ['<rootDir>/test/support/setupNative.ts'] };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test also transforms the app and its libraries.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',

@@ -7,7 +7,6 @@ import {
   buildMixedProgress,
   buildSampleCanvases,
 } from '../../test/support/sampleData';
-import { createOffsetPath } from '../../test/support/touchPaths';
 
 captureStates('questions', async (app, capture) => {
   await app.launch();
@@ -30,9 +29,7 @@ captureStates('canvases', async (app, capture) => {
   await capture('canvases-empty');
   await app.launch('/canvases', toStoredValues(...buildSampleCanvases()));
   await capture('canvases-list');
-  await app.touch.drag(
-    createOffsetPath(await app.getCenter(app.getButton(/^Year 9/)), { x: -140, y: 0 }),
-  );
+  await app.swipeRow(/^Year 9/);
   await capture('canvases-swiped');
   await app.tapButton('Rename');
   await app.submitText(' ', 'Save');

@@ -1,5 +1,6 @@
 import { captureStates } from './captureStates';
 import { getPolarPoint } from '../../src/lib/geometry/point';
+import { getProtractorRadius } from '../../src/lib/instruments/protractorLayout';
 import {
   buildQuestionDiagram,
   getSolutionShapes,
@@ -87,10 +88,8 @@ captureStates('protractor', async (app, capture) => {
   await capture('protractor-reading');
   await app.tapPlane({ x: 520, y: 680 });
   const center = await app.toPagePoint({ x: 520, y: 680 });
-  const handle = await app.getHandlePosition('protractor-rotation-handle');
-  await app.touch.followPaths(
-    createArcPath(getPolarPoint(center, Math.abs(handle.x - center.x) - 35, -70), center, 25),
-  );
+  const radius = getProtractorRadius((await app.drawingArea.boundingBox())!);
+  await app.touch.followPaths(createArcPath(getPolarPoint(center, radius - 20, -95), center, 50));
   await capture('protractor-marking');
 });
 

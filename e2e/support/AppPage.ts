@@ -8,7 +8,7 @@ import { toScreenPoint, type Viewport } from '../../src/lib/geometry/viewport';
 import { parseDiagram } from '../../src/lib/storage/diagramCodec';
 import { parsePoses } from '../../src/lib/storage/poseCodec';
 import type { HandleId } from '../../src/lib/tools/getHandles';
-import { createArcPath, createLinePath } from '../../test/support/touchPaths';
+import { createArcPath, createLinePath, createOffsetPath } from '../../test/support/touchPaths';
 
 /** Operates the app as a user does. Methods that take points take them in plane units. */
 export class AppPage {
@@ -43,6 +43,7 @@ export class AppPage {
     await this.page.goto('/metadata.json');
     await this.page.evaluate((values) => Object.assign(localStorage, values) && null, storedValues);
     await this.page.goto(path);
+    await this.page.getByRole('button').first().waitFor();
   }
 
   async openQuestion(number: number, storedValues?: Record<string, string>) {
@@ -66,6 +67,24 @@ export class AppPage {
   async typeNumber(quantity: 'radius' | 'angle', value: number) {
     await this.tapButton(`Type ${quantity}`);
     await this.submitText(String(value), 'Set');
+  }
+
+  async confirmReset() {
+    await this.tapButton('Reset');
+    await this.page.getByRole('dialog').getByRole('button', { name: 'Reset' }).tap();
+  }
+
+  async swipeRow(name: RegExp) {
+    const row = this.getButton(name);
+    await row.scrollIntoViewIfNeeded();
+    await this.touch.drag(createOffsetPath(await this.getCenter(row), { x: -140, y: 0 }));
+  }
+
+  /** Drags the scrubber to `fraction` of its track. */
+  async scrubVideo(fraction: number) {
+    const { x, y, width, height } = (await this.getByTestId('scrubber-track').boundingBox())!;
+    const start = { x: x + 10, y: y + height / 2 };
+    await this.touch.drag(createLinePath(start, { ...start, x: x + fraction * width }));
   }
 
   async getCenter(locator: Locator): Promise<Point> {

@@ -4,8 +4,9 @@ import { writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 
 import { rasterizeArtwork } from './rasterizeArtwork';
+import { renderPoster } from './renderPoster';
 import { colors } from '../../src/constants/theme';
-import { buildElementArtwork, buildThumbnailArtwork } from '../../src/lib/artwork/elementArtwork';
+import { buildElementArtwork } from '../../src/lib/artwork/elementArtwork';
 import { buildSceneArtwork, buildStrokeArtwork } from '../../src/lib/artwork/sceneArtwork';
 import { memoizeLatest } from '../../src/lib/collections/memoize';
 import type { MarkResult } from '../../src/lib/marking/markResult';
@@ -17,18 +18,16 @@ import { type Video, videos } from '../../src/lib/videos/videoCatalog';
 const OUTPUT_DIRECTORY = 'assets/videos';
 const CATALOG_PATH = 'src/content/videos.json';
 const FRAME_RATE = 30;
-/** Frames are laid out at about a phone's width, so lines and labels stay legible on one. */
-const DISPLAY = { viewport: REFERENCE_VIEWPORT, isLeftHanded: false, isProjectorMode: false };
+/** A small layout with heavy ink keeps lines and labels legible on a phone. */
+const DISPLAY = { viewport: REFERENCE_VIEWPORT, isLeftHanded: false, isProjectorMode: true };
 const FRAME_PIXEL_RATIO = 3;
-const POSTER_SIZE = { width: 100, height: 75 };
-const POSTER_PIXEL_RATIO = 5;
 
 const FFMPEG_ARGUMENTS = [
   ['-y', '-loglevel', 'error'],
   ['-f', 'image2pipe', '-framerate', String(FRAME_RATE), '-i', '-'],
   ['-vf', 'scale=out_color_matrix=bt709', '-pix_fmt', 'yuv420p', '-colorspace', 'bt709'],
   ['-color_primaries', 'bt709', '-color_trc', 'iec61966-2-1'],
-  ['-c:v', 'libx264', '-preset', 'slow', '-tune', 'animation', '-crf', '24', '-level', '4.0'],
+  ['-c:v', 'libx264', '-preset', 'slow', '-tune', 'animation', '-crf', '27', '-level', '4.0'],
   ['-g', String(2 * FRAME_RATE), '-movflags', '+faststart'],
 ].flat();
 
@@ -64,15 +63,8 @@ async function encodeVideo(video: Video) {
 }
 
 async function writePoster({ id, question }: Video) {
-  const { elements } = getDemonstration(question).timeline.finalFrame;
-  const artwork = buildThumbnailArtwork(
-    elements.filter(({ given, type }) => given || type !== 'point'),
-    POSTER_SIZE,
-  );
-  await writeFile(
-    `${OUTPUT_DIRECTORY}/${id}.png`,
-    await rasterizeArtwork(artwork, POSTER_SIZE, POSTER_PIXEL_RATIO),
-  );
+  const poster = await renderPoster(getDemonstration(question).timeline);
+  await writeFile(`${OUTPUT_DIRECTORY}/${id}.png`, poster);
 }
 
 async function writeCatalog() {

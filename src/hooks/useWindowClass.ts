@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const MAX_NARROW_WIDTH = 374;
+const MAX_NARROW_WIDTH = 384;
 const MIN_WIDE_WIDTH = 560;
 const MIN_TALL_HEIGHT = 560;
 

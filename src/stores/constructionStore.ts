@@ -2,9 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppStores } from './appStores';
 import type { Diagram } from '../lib/diagram/diagram';
-import { type DiagramElement, getGivenElements } from '../lib/diagram/element';
+import type { DiagramElement } from '../lib/diagram/element';
 import { type DiagramAction, isDiagramFull } from '../lib/diagram/reduceDiagram';
-import { getDefaultPoses } from '../lib/instruments/poses';
+import { DEFAULT_POSES } from '../lib/instruments/poses';
 import { markAttempt } from '../lib/marking/markAttempt';
 import type { MarkResult } from '../lib/marking/markResult';
 import type { Question } from '../lib/questions/questionSchema';
@@ -45,8 +45,7 @@ export function createConstructionStore(
 ): ConstructionStore {
   const { applyAction, savePoses, poses } = diagramStore.getState();
   const { settings, completeTip } = settingsStore.getState();
-  const initialPoses =
-    poses[id] ?? getDefaultPoses(getGivenElements(initialElements), settings.isLeftHanded);
+
   const requestHaptic = (meaning: HapticMeaning) => {
     if (settings.isHapticsEnabled) onHaptic(meaning);
   };
@@ -59,7 +58,7 @@ export function createConstructionStore(
     });
 
     return {
-      toolState: createToolState(initialElements, initialPoses, settings),
+      toolState: createToolState(initialElements, poses[id] ?? DEFAULT_POSES, settings),
       result: null,
       banner: null,
       hintIndex: 0,
@@ -112,6 +111,7 @@ export function createConstructionStore(
         const { banner, hintIndex } = get();
         const lastIndex = getSolution(question).steps.length - 1;
         set({
+          isInstrumentFaded: false,
           banner: 'hint',
           hintIndex: banner === 'hint' ? Math.min(hintIndex + 1, lastIndex) : hintIndex,
         });

@@ -1,5 +1,5 @@
 import { getUserElements } from '../../src/lib/diagram/element';
-import { getDefaultPoses } from '../../src/lib/instruments/poses';
+import { DEFAULT_POSES } from '../../src/lib/instruments/poses';
 import { buildSolvedDiagram, toStoredValues } from '../support/diagrams';
 import { FakeStorage } from '../support/FakeStorage';
 import { createRandomShapes } from '../support/random';
@@ -114,7 +114,10 @@ describe('after a failed write', () => {
 
 test('poses survive a restart and change neither the status nor the history', async () => {
   const app = await startWithSavedQuestion();
-  const poses = getDefaultPoses([], true);
+  const poses = {
+    ...DEFAULT_POSES,
+    compass: { ...DEFAULT_POSES.compass, radius: 123.456, isFlipped: true },
+  };
   app.savePoses('q1', poses);
   await app.flushWrites();
 

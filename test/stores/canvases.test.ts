@@ -1,4 +1,4 @@
-import { getDefaultPoses } from '../../src/lib/instruments/poses';
+import { DEFAULT_POSES } from '../../src/lib/instruments/poses';
 import { buildCanvasDiagram, toStoredValues } from '../support/diagrams';
 import { FakeStorage } from '../support/FakeStorage';
 import { buildManyCanvases } from '../support/sampleData';
@@ -58,7 +58,7 @@ test('the list of 200 canvases loads without reading a diagram', async () => {
 test('delete removes every key of the canvas, even with a save pending', async () => {
   const app = await startWithCanvases();
   await app.openCanvas(OLDER.id);
-  app.savePoses(OLDER.id, getDefaultPoses([], false));
+  app.savePoses(OLDER.id, DEFAULT_POSES);
   await app.flushWrites();
   app.addPoint(OLDER.id);
 

@@ -1,13 +1,13 @@
 import { applyActions, buildQuestionDiagram } from './diagrams';
 import { createArcPath, createLinePath, createOffsetPath, createPinchPaths } from './touchPaths';
 import type { Diagram } from '../../src/lib/diagram/diagram';
-import { getGivenElements, getShape, getUserElements } from '../../src/lib/diagram/element';
+import { getShape, getUserElements } from '../../src/lib/diagram/element';
 import type { DiagramAction } from '../../src/lib/diagram/reduceDiagram';
 import { type Point, scalePoint } from '../../src/lib/geometry/point';
 import type { Size } from '../../src/lib/geometry/rectangle';
 import type { Shape } from '../../src/lib/geometry/shape';
 import { toScreenPoint } from '../../src/lib/geometry/viewport';
-import { getDefaultPoses, type InstrumentPoses } from '../../src/lib/instruments/poses';
+import { DEFAULT_POSES, type InstrumentPoses } from '../../src/lib/instruments/poses';
 import { getRulerLayout } from '../../src/lib/instruments/rulerLayout';
 import { getHandles, type HandleId } from '../../src/lib/tools/getHandles';
 import type { PointerInput } from '../../src/lib/tools/pointerEvents';
@@ -53,13 +53,10 @@ export class ToolDriver {
     } = options;
     this.addTouchError = options.addTouchError ?? ((position) => position);
     this.diagram = buildQuestionDiagram(questionNumber, options.shapes);
-    const { ruler, compass, protractor } = getDefaultPoses(
-      getGivenElements(this.diagram.elements),
-      isLeftHanded,
-    );
+    const { ruler, compass, protractor } = DEFAULT_POSES;
     const poses = {
       ruler: { ...ruler, ...options.poses?.ruler },
-      compass: { ...compass, ...options.poses?.compass },
+      compass: options.poses?.compass ? { ...compass, ...options.poses.compass } : compass,
       protractor: { ...protractor, ...options.poses?.protractor },
     };
     this.state = createToolState(this.diagram.elements, poses, {

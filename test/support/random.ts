@@ -20,10 +20,14 @@ export function createRandom(seed: number): Random {
   return (min, max) => interpolate(min, max, uniformFloat64(generator));
 }
 
+export function createRandomPoint(random: Random) {
+  return { x: random(0, PLANE_WIDTH), y: random(0, PLANE_HEIGHT) };
+}
+
 /** Returns segments, arcs, circles and points in the ratio 2:2:1:1, spread over the plane. */
 export function createRandomShapes(count: number, seed: number): Shape[] {
   const random = createRandom(seed);
-  const createPoint = () => ({ x: random(0, PLANE_WIDTH), y: random(0, PLANE_HEIGHT) });
+  const createPoint = () => createRandomPoint(random);
   return Array.from({ length: count }, (_, index) => {
     const startDeg = random(0, 360);
     if (index % 3 === 0) return createSegment(createPoint(), createPoint());

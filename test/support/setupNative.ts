@@ -9,6 +9,12 @@ jest.mock('expo-video', () => jest.requireActual('./fakeVideoModule'));
 jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');
 
+// The router's testing library installs Reanimated's own mock, which has no useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+
 const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 
 beforeEach(() => jest.clearAllMocks());

@@ -3,19 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../../constants/theme';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { ORIGIN } from '../../lib/geometry/point';
-import type { Viewport } from '../../lib/geometry/viewport';
 import { type Callout, getCalloutPosition } from '../../lib/tools/callouts';
+import type { ToolState } from '../../lib/tools/toolState';
 import { AppText } from '../ui/AppText';
 
 interface CalloutViewProps {
   readonly callout: Callout;
   readonly text: string;
-  readonly viewport: Viewport;
+  readonly toolState: ToolState;
 }
 
-export function CalloutView({ callout, text, viewport }: CalloutViewProps) {
+export function CalloutView({ callout, text, toolState }: CalloutViewProps) {
   const [size, handleLayout] = useMeasuredSize();
-  const { x, y } = size ? getCalloutPosition(callout, size, viewport) : ORIGIN;
+  const { x, y } = size ? getCalloutPosition(callout, size, toolState) : ORIGIN;
   return (
     <View
       testID={`tip-${callout.id}`}

@@ -4,14 +4,18 @@ import { ArtworkView } from './ArtworkView';
 import { buildThumbnailArtwork } from '../../lib/artwork/elementArtwork';
 import type { ElementList } from '../../lib/diagram/diagram';
 
-const THUMBNAIL_SIZE = { width: 76, height: 62 };
+const SMALL = { size: { width: 76, height: 62 }, inkScale: 0.6 };
+const LARGE = { size: { width: 280, height: 170 }, inkScale: 1 };
+
+interface ThumbnailProps {
+  readonly elements?: ElementList;
+  readonly isLarge?: boolean;
+}
 
 export const Thumbnail = memo(function Thumbnail({
   elements = [],
-}: {
-  readonly elements?: ElementList;
-}) {
-  return (
-    <ArtworkView artwork={buildThumbnailArtwork(elements, THUMBNAIL_SIZE)} size={THUMBNAIL_SIZE} />
-  );
+  isLarge = false,
+}: ThumbnailProps) {
+  const { size, inkScale } = isLarge ? LARGE : SMALL;
+  return <ArtworkView artwork={buildThumbnailArtwork(elements, size, inkScale)} size={size} />;
 });

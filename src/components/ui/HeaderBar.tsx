@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { colors, MAX_BAR_FONT_SCALE, sizes, spacing } from '../../constants/theme';
+import { useWindowClass } from '../../hooks/useWindowClass';
 
 interface HeaderTitleProps {
   readonly title: string;
@@ -11,6 +12,7 @@ interface HeaderTitleProps {
 }
 
 export function HeaderTitle({ title, caption, isCentered = true }: HeaderTitleProps) {
+  const { isNarrow } = useWindowClass();
   const textProps = { isCentered, numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
   return (
     <View style={styles.title}>
@@ -21,7 +23,7 @@ export function HeaderTitle({ title, caption, isCentered = true }: HeaderTitlePr
       )}
       <AppText
         role="heading"
-        size="headline"
+        size={isNarrow ? 'body' : 'headline'}
         weight="medium"
         adjustsFontSizeToFit
         minimumFontScale={0.85}

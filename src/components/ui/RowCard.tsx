@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { surfaces } from './surfaces';
 import { Touchable } from './Touchable';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
 
 interface RowCardProps {
   readonly title: string;
@@ -18,6 +18,8 @@ interface RowCardProps {
   readonly accessory?: ReactNode;
   /** A separate control at the end of the row. */
   readonly action?: ReactNode;
+  /** Puts the tile above the text at the card's full width. */
+  readonly isStacked?: boolean;
   readonly onPress: () => void;
 }
 
@@ -29,21 +31,30 @@ export function RowCard({
   children,
   accessory,
   action,
+  isStacked = false,
   onPress,
 }: RowCardProps) {
   return (
     <View style={[surfaces.card, styles.card]}>
-      <Touchable aria-label={`${title}, ${description}`} style={styles.content} onPress={onPress}>
-        <View style={[styles.tile, { backgroundColor: tileColor }]}>{tile}</View>
-        <View style={styles.text}>
-          <AppText weight="medium" numberOfLines={3}>
+      <Touchable
+        aria-label={`${title}, ${description}`}
+        style={[styles.content, isStacked && styles.stackedContent]}
+        onPress={onPress}
+      >
+        <View
+          style={[styles.tile, isStacked && styles.stackedTile, { backgroundColor: tileColor }]}
+        >
+          {tile}
+        </View>
+        <View style={[styles.text, isStacked && styles.stackedText]}>
+          <AppText size={isStacked ? 'headline' : 'body'} weight="medium" numberOfLines={3}>
             {title}
           </AppText>
           {children}
         </View>
         {accessory}
       </Touchable>
-      {action}
+      <View style={isStacked && styles.stackedAction}>{action}</View>
     </View>
   );
 }
@@ -59,4 +70,8 @@ const styles = StyleSheet.create({
   },
   tile: { borderRadius: radii.md, overflow: 'hidden' },
   text: { flex: 1, gap: spacing.xs },
+  stackedContent: { flexWrap: 'wrap', alignSelf: 'flex-start' },
+  stackedTile: { width: '100%', alignItems: 'center', paddingVertical: spacing.md },
+  stackedText: { paddingLeft: spacing.xs, paddingRight: sizes.touchTarget },
+  stackedAction: { position: 'absolute', right: 0, bottom: spacing.md },
 });

@@ -1,22 +1,26 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { MenuRow, type MenuRowProps } from './MenuRow';
-import { colors } from '../../constants/theme';
+import { colors, durations, radii, shadows } from '../../constants/theme';
+
+const THUMB_DIAMETER = 26;
+const THUMB_TRAVEL = 20;
+const THUMB_TIMING = { duration: durations.fast };
 
 interface SwitchRowProps extends Pick<MenuRowProps, 'icon' | 'label' | 'detail'> {
   readonly isOn: boolean;
   readonly onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the control, so the switch inside it only shows the state. */
+/** The whole row is the control, so the switch at its end only shows the state. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, THUMB_TIMING) }],
+  }));
   const indicator = (
-    <View aria-hidden style={styles.indicator}>
-      <Switch
-        value={isOn}
-        thumbColor={colors.card}
-        trackColor={{ false: colors.controlOff, true: colors.primary }}
-      />
+    <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.controlOff }]}>
+      <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   );
   return (
@@ -31,5 +35,13 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
 }
 
 const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
+  track: { padding: 2, borderRadius: radii.pill },
+  thumb: {
+    width: THUMB_DIAMETER,
+    height: THUMB_DIAMETER,
+    marginRight: THUMB_TRAVEL,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    ...shadows.low,
+  },
 });

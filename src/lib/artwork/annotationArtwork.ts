@@ -1,5 +1,5 @@
 import { type Artwork, createPath, createText } from './artwork';
-import { buildArc, buildPolyline, buildCurve } from './pathData';
+import { buildArc, buildPolyline, buildShape } from './pathData';
 import { colors, typeScale } from '../../constants/theme';
 import {
   getAngleDeg,
@@ -117,7 +117,7 @@ export function buildAnnotationArtwork(annotation: Annotation, display: Display)
     case 'equalLengths':
       // The dotted line shows what a tick refers to where the length itself is not drawn.
       return annotation.segments.flatMap((segment) => [
-        createPath(buildCurve(segment, display.viewport), {
+        createPath(buildShape(segment, display.viewport), {
           stroke: colors.success,
           strokeWidth: 1,
           strokeDasharray: '1 4',

@@ -11,8 +11,6 @@ import { createCroppedViewport, type Viewport } from '../geometry/viewport';
 import { type Display, getInkScale } from '../instruments/display';
 import type { MarkResult } from '../marking/markResult';
 
-const THUMBNAIL_INK_SCALE = 0.6;
-
 /** Draws given elements in black and user elements in blue. */
 export function buildFigureArtwork(
   elements: ElementList,
@@ -49,8 +47,12 @@ export function buildElementArtwork(
 }
 
 /** Draws the figure without labels, cropped to fill `size`. */
-export function buildThumbnailArtwork(elements: ElementList, size: Size): Artwork {
+export function buildThumbnailArtwork(
+  elements: ElementList,
+  size: Size,
+  inkScale: number,
+): Artwork {
   if (elements.length === 0) return [];
   const viewport = createCroppedViewport(size, getBoundsOnPlane(getShapes(elements)));
-  return buildFigureArtwork(elements, viewport, THUMBNAIL_INK_SCALE);
+  return buildFigureArtwork(elements, viewport, inkScale);
 }

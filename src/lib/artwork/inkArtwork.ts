@@ -1,14 +1,15 @@
 import { type Artwork, createPath, type PathStyle } from './artwork';
-import { buildCircle, buildCurve } from './pathData';
+import { buildShape } from './pathData';
+import { memoizeByIdentity } from '../collections/memoize';
 import { isCircularCurve, isCurve, isPointShape, isSegment, type Shape } from '../geometry/shape';
-import { toScreenPoint, type Viewport } from '../geometry/viewport';
+import type { Viewport } from '../geometry/viewport';
 import { type Display, getInkScale } from '../instruments/display';
 
 const SEGMENT_WIDTH_PT = 2;
 const ARC_WIDTH_PT = 1.4;
-const POINT_RADIUS_PT = 3.5;
+const POINT_DIAMETER_PT = 7;
 const HALO_WIDTH_PT = 9;
-const HALO_OPACITY = 0.18;
+const HALO_STYLE = { strokeOpacity: 0.18 };
 
 export interface Ink {
   readonly viewport: Viewport;
@@ -20,40 +21,32 @@ export function getInk(display: Display, color: string): Ink {
   return { viewport: display.viewport, inkScale: getInkScale(display), color };
 }
 
-function buildShapes(
+/** Cached for each viewport, so adding one element does not rebuild the paths of the others. */
+const getSubpathBuilder = memoizeByIdentity((viewport: Viewport) =>
+  memoizeByIdentity((shape: Shape) => buildShape(shape, viewport)),
+);
+
+function strokeShapes(
   shapes: readonly Shape[],
-  viewport: Viewport,
-  style: PathStyle,
-  pointRadius = 0,
+  ink: Ink,
+  width: number,
+  style?: PathStyle,
 ): Artwork {
-  const subpaths = shapes.map((shape) =>
-    isCurve(shape)
-      ? buildCurve(shape, viewport)
-      : buildCircle(toScreenPoint(viewport, shape.position), pointRadius),
-  );
-  return subpaths.length > 0 ? [createPath(subpaths.join(''), style)] : [];
+  if (shapes.length === 0) return [];
+  const pathData = shapes.map(getSubpathBuilder(ink.viewport)).join('');
+  return [createPath(pathData, { stroke: ink.color, strokeWidth: width * ink.inkScale, ...style })];
 }
 
 /** Draws `shapes` with one path for each of arcs, segments and points. */
 export function buildInkArtwork(
   shapes: readonly Shape[],
-  { viewport, inkScale, color }: Ink,
-  curveStyle: PathStyle = {},
+  ink: Ink,
+  curveStyle?: PathStyle,
 ): Artwork {
-  const getStyle = (width: number) => ({
-    stroke: color,
-    strokeWidth: width * inkScale,
-    ...curveStyle,
-  });
   return [
-    ...buildShapes(shapes.filter(isCircularCurve), viewport, getStyle(ARC_WIDTH_PT)),
-    ...buildShapes(shapes.filter(isSegment), viewport, getStyle(SEGMENT_WIDTH_PT)),
-    ...buildShapes(
-      shapes.filter(isPointShape),
-      viewport,
-      { fill: color },
-      POINT_RADIUS_PT * inkScale,
-    ),
+    ...strokeShapes(shapes.filter(isCircularCurve), ink, ARC_WIDTH_PT, curveStyle),
+    ...strokeShapes(shapes.filter(isSegment), ink, SEGMENT_WIDTH_PT, curveStyle),
+    ...strokeShapes(shapes.filter(isPointShape), ink, POINT_DIAMETER_PT),
   ];
 }
 
@@ -63,13 +56,9 @@ export function buildHighlightArtwork(
   ink: Ink,
   curveStyle?: PathStyle,
 ): Artwork {
-  const { viewport, color } = ink;
-  const width = HALO_WIDTH_PT * ink.inkScale;
-  const curveHalo = { stroke: color, strokeWidth: width, strokeOpacity: HALO_OPACITY };
-  const pointHalo = { fill: color, fillOpacity: HALO_OPACITY };
   return [
-    ...buildShapes(shapes.filter(isCurve), viewport, curveHalo),
-    ...buildShapes(shapes.filter(isPointShape), viewport, pointHalo, width),
+    ...strokeShapes(shapes.filter(isCurve), ink, HALO_WIDTH_PT, HALO_STYLE),
+    ...strokeShapes(shapes.filter(isPointShape), ink, 2 * HALO_WIDTH_PT, HALO_STYLE),
     ...buildInkArtwork(shapes, ink, curveStyle),
   ];
 }

@@ -57,7 +57,7 @@ export function buildMagnifierArtwork(state: ToolState, target: Point): Artwork 
   );
   const scene = [
     ...buildFigureArtwork(nearbyElements, viewport, INK_SCALE),
-    ...buildInstrumentArtwork({ ...state, isProjectorMode: false }),
+    ...buildInstrumentArtwork(state),
   ];
   const position = subtractPoints(
     LENS_CENTER,

@@ -1,11 +1,13 @@
 import { getPolarPoint, type Point } from '../geometry/point';
 import type { Rectangle } from '../geometry/rectangle';
 import { interpolate } from '../geometry/scalar';
-import type { Curve } from '../geometry/shape';
+import { getAngleRange, getDefiningPoints, type Shape } from '../geometry/shape';
 import { toScreenPoint, type Viewport } from '../geometry/viewport';
 
 /** A longer arc command drifts by several units once its endpoints are rounded. */
 const MAX_ARC_COMMAND_DEG = 90;
+/** Not zero, because a renderer may drop a subpath of no length. */
+const DOT_LENGTH_PT = 0.05;
 
 function formatNumber(value: number): number {
   if (!Number.isFinite(value)) throw new RangeError(`Path value must be finite, got ${value}`);
@@ -70,14 +72,11 @@ export function buildOutline(...subpaths: string[]): string {
   return `M${subpaths.map((subpath) => subpath.slice(1)).join('L')}Z`;
 }
 
-/** Builds the screen path of a curve given in plane units. */
-export function buildCurve(curve: Curve, viewport: Viewport): string {
-  if (curve.type === 'segment') {
-    return buildPolyline(toScreenPoint(viewport, curve.start), toScreenPoint(viewport, curve.end));
-  }
-  const center = toScreenPoint(viewport, curve.center);
-  const radius = curve.radius * viewport.scale;
-  return curve.type === 'circle'
-    ? buildCircle(center, radius)
-    : buildArc(center, radius, curve.startDeg, curve.endDeg);
+/** Builds the screen path of a shape given in plane units. A point's round cap makes its dot. */
+export function buildShape(shape: Shape, viewport: Viewport): string {
+  const origin = toScreenPoint(viewport, getDefiningPoints(shape)[0]);
+  if (shape.type === 'point')
+    return buildPolyline(origin, { ...origin, x: origin.x + DOT_LENGTH_PT });
+  if (shape.type === 'segment') return buildPolyline(origin, toScreenPoint(viewport, shape.end));
+  return buildArc(origin, shape.radius * viewport.scale, ...getAngleRange(shape));
 }

@@ -4,6 +4,7 @@ import { buildArc, buildOutline, buildPolyline, buildSector } from './pathData';
 import { colors, instrumentColors } from '../../constants/theme';
 import { createRange } from '../collections/createRange';
 import { memoizeLatest } from '../collections/memoize';
+import { getRotationDeg } from '../geometry/angle';
 import { getPolarPoint, ORIGIN } from '../geometry/point';
 import type { Pose } from '../geometry/pose';
 import { toScreenPose } from '../geometry/viewport';
@@ -15,6 +16,8 @@ import { formatWholeDegrees } from '../text/format';
 const { protractor, protractorEdge, protractorScale } = instrumentColors;
 
 const CORNER_RADIUS_PT = 6;
+const INDEX_LINE_PT = 15;
+const NARROW_ANGLE_DEG = 32;
 /** A row of numbers needs a radius of this many font sizes to fit one every 10°. */
 const MIN_DENSE_ROW_RADIUS_EM = 12;
 
@@ -96,6 +99,13 @@ const buildBody = memoizeLatest((radius: number, sizeScale: number): Artwork => 
   ];
 });
 
+/** Returns the middle of the angle, or a direction on the disc beside an angle that is too narrow. */
+function getReadoutDirectionDeg(pose: Pose, { startDeg, sweepDeg }: AngleReading): number {
+  const middleDeg = startDeg + sweepDeg / 2;
+  if (Math.abs(sweepDeg) >= NARROW_ANGLE_DEG) return middleDeg;
+  return middleDeg + Math.sign(getRotationDeg(middleDeg, pose.rotationDeg - 90)) * NARROW_ANGLE_DEG;
+}
+
 /** Draws the protractor with a screen `radius`, and shades and labels `reading` if there is one. */
 export function buildProtractorArtwork(
   pose: Pose,
@@ -110,21 +120,18 @@ export function buildProtractorArtwork(
   const center = screenPose.position;
   const { startDeg, sweepDeg } = reading;
   const endDeg = startDeg + sweepDeg;
+  const indexLine = buildPolyline(
+    getPolarPoint(center, radius - INDEX_LINE_PT, endDeg),
+    getPolarPoint(center, radius, endDeg),
+  );
+  const readoutCenter = getPolarPoint(center, radius / 2, getReadoutDirectionDeg(pose, reading));
   return [
     body,
     createPath(buildSector(center, radius * 0.3, startDeg, endDeg), {
       fill: colors.snap,
       fillOpacity: 0.3,
     }),
-    createPath(buildPolyline(center, getPolarPoint(center, radius, endDeg)), {
-      stroke: colors.snap,
-      strokeWidth: 1.2,
-      strokeDasharray: '4 4',
-    }),
-    buildReadout(
-      formatWholeDegrees(sweepDeg),
-      getPolarPoint(center, radius * 0.5, startDeg + sweepDeg / 2),
-      display,
-    ),
+    createPath(indexLine, { stroke: colors.snap, strokeWidth: 2 }),
+    buildReadout(formatWholeDegrees(sweepDeg), readoutCenter, display),
   ];
 }

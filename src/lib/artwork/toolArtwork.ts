@@ -6,6 +6,7 @@ import { buildCircle } from './pathData';
 import { buildProtractorArtwork } from './protractorArtwork';
 import { buildEdgeZoneArtwork, buildRulerArtwork } from './rulerArtwork';
 import { colors, sizes } from '../../constants/theme';
+import { memoizeByIdentity } from '../collections/memoize';
 import { getShape } from '../diagram/element';
 import { getMidpoint, getPolarPoint, type Point } from '../geometry/point';
 import { getSegmentLength } from '../geometry/shape';
@@ -77,7 +78,9 @@ const INSTRUMENT_BUILDERS = {
   protractor: buildProtractor,
 };
 
-function buildTouchMarks(state: ToolState): Artwork {
+/** Shows a class where the teacher's fingers are, in Projector mode. */
+export function buildTouchMarks(state: ToolState): Artwork {
+  if (!state.isProjectorMode) return [];
   const style = {
     fill: colors.text,
     fillOpacity: 0.16,
@@ -90,15 +93,14 @@ function buildTouchMarks(state: ToolState): Artwork {
   );
 }
 
-/** Draws the visible instrument, its readouts and snap rings, and Projector mode's touch marks. */
-export function buildInstrumentArtwork(state: ToolState): Artwork {
+/** Draws the visible instrument with its readouts and snap rings. The magnifier reuses it. */
+export const buildInstrumentArtwork = memoizeByIdentity((state: ToolState): Artwork => {
   const instrument = getVisibleInstrument(state);
   return [
     ...(instrument ? INSTRUMENT_BUILDERS[instrument](state) : []),
     ...getActiveSnapPoints(state).map((point) => buildSnapRing(point, state)),
-    ...(state.isProjectorMode ? buildTouchMarks(state) : []),
   ];
-}
+});
 
 /** Draws the edit that a release would commit, or else the selection. */
 export function buildDraftArtwork(state: ToolState): Artwork {

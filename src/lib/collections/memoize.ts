@@ -1,11 +1,11 @@
 /** Caches one result per key object, for as long as the key is reachable. */
-export function memoizeByIdentity<Key extends object, Result extends object>(
+export function memoizeByIdentity<Key extends object, Result extends object | string>(
   compute: (key: Key) => Result,
 ): (key: Key) => Result {
   const cache = new WeakMap<Key, Result>();
   return (key) => {
     const cachedResult = cache.get(key);
-    if (cachedResult) return cachedResult;
+    if (cachedResult !== undefined) return cachedResult;
     const result = compute(key);
     cache.set(key, result);
     return result;

@@ -1,11 +1,4 @@
-import {
-  getCrossProduct,
-  getDirectionDeg,
-  getDistance,
-  interpolatePoints,
-  type Point,
-  subtractPoints,
-} from './point';
+import { getDirectionDeg, getDistance, type Point, subtractPoints } from './point';
 import { getLineParameter, projectOntoLine } from './projection';
 import { EPSILON } from './scalar';
 import {
@@ -25,14 +18,16 @@ function getChordEnds(midpoint: Point, dx: number, dy: number, halfLength: numbe
 }
 
 function intersectLines(a: Segment, b: Segment): Point[] {
-  const directionA = subtractPoints(a.end, a.start);
-  const directionB = subtractPoints(b.end, b.start);
-  const determinant = getCrossProduct(directionA, directionB);
+  const ax = a.end.x - a.start.x;
+  const ay = a.end.y - a.start.y;
+  const bx = b.end.x - b.start.x;
+  const by = b.end.y - b.start.y;
+  const determinant = ax * by - ay * bx;
   // Parallel: over its whole length, the shorter segment diverges by no more than EPSILON.
-  const maxLength = Math.max(getSegmentLength(a), getSegmentLength(b));
+  const maxLength = Math.sqrt(Math.max(ax * ax + ay * ay, bx * bx + by * by));
   if (Math.abs(determinant) <= EPSILON * maxLength) return [];
-  const parameter = getCrossProduct(subtractPoints(b.start, a.start), directionB) / determinant;
-  return [interpolatePoints(a.start, a.end, parameter)];
+  const parameter = ((b.start.x - a.start.x) * by - (b.start.y - a.start.y) * bx) / determinant;
+  return [{ x: a.start.x + parameter * ax, y: a.start.y + parameter * ay }];
 }
 
 function intersectLineAndCircle(line: Segment, { center, radius }: CircularCurve): Point[] {
@@ -76,9 +71,9 @@ export function intersectExtendedCurves(a: Curve, b: Curve): Point[] {
 export function isWithinExtent(curve: Curve, point: Point): boolean {
   if (curve.type === 'circle') return true;
   if (curve.type === 'arc') return isDirectionOnArc(curve, getDirectionDeg(curve.center, point));
-  const tolerance = EPSILON / getSegmentLength(curve);
   const parameter = getLineParameter(curve, point);
-  return parameter >= -tolerance && parameter <= 1 + tolerance;
+  const overshoot = Math.max(-parameter, parameter - 1);
+  return overshoot <= 0 || overshoot * getSegmentLength(curve) <= EPSILON;
 }
 
 /** Returns the points where the drawn parts of `a` and `b` cross or touch. */

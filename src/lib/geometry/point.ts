@@ -21,14 +21,6 @@ export function scalePoint(point: Point, factor: number): Point {
   return { x: point.x * factor, y: point.y * factor };
 }
 
-export function getDotProduct(a: Point, b: Point): number {
-  return a.x * b.x + a.y * b.y;
-}
-
-export function getCrossProduct(a: Point, b: Point): number {
-  return a.x * b.y - a.y * b.x;
-}
-
 export function getDistance(a: Point, b: Point): number {
   const dx = b.x - a.x;
   const dy = b.y - a.y;

@@ -50,15 +50,19 @@ export function getDistanceToShape(shape: Shape, point: Point): number {
 }
 
 /**
- * Tests whether the drawn part of `shape` is within `maxDistance` of `point`. It measures to the
- * whole line or circle first, which rejects most shapes without trigonometry or allocation.
+ * Returns the distance to the whole line or circle that `shape` lies on. It is a lower bound of the
+ * distance to the drawn part that needs no trigonometry or allocation.
  */
+export function getDistanceToExtendedShape(shape: Shape, point: Point): number {
+  if (shape.type === 'segment') return getDistanceToLine(shape, point);
+  if (shape.type === 'point') return getDistance(shape.position, point);
+  return Math.abs(getDistance(shape.center, point) - shape.radius);
+}
+
+/** Tests whether the drawn part of `shape` is within `maxDistance` of `point`. */
 export function isNearShape(shape: Shape, point: Point, maxDistance: number): boolean {
-  if (shape.type === 'point') return getDistance(shape.position, point) <= maxDistance;
-  const lowerBound =
-    shape.type === 'segment'
-      ? getDistanceToLine(shape, point)
-      : Math.abs(getDistance(shape.center, point) - shape.radius);
-  if (lowerBound > maxDistance) return false;
-  return shape.type === 'circle' || getDistanceToShape(shape, point) <= maxDistance;
+  return (
+    getDistanceToExtendedShape(shape, point) <= maxDistance &&
+    getDistanceToShape(shape, point) <= maxDistance
+  );
 }

@@ -8,10 +8,14 @@ import { getDirectionDeg, getDistance, getPolarPoint, type Point } from '../geom
 import { fromLocalPoint, type Pose } from '../geometry/pose';
 import { getDistanceToShape } from '../geometry/projection';
 import { clampPoint } from '../geometry/rectangle';
+import { clamp } from '../geometry/scalar';
 import { createPointShape, createSegment, type Shape } from '../geometry/shape';
 import { toScreenPose, type Viewport } from '../geometry/viewport';
 
-const LEG_LENGTH_PT = 104;
+/** Legs are this fraction of the drawing area's shorter side, within the two limits. */
+const LEG_LENGTH_RATIO = 0.27;
+const MIN_LEG_LENGTH_PT = 70;
+const MAX_LEG_LENGTH_PT = 124;
 const JOINT_HEIGHT_PT = 30;
 const MIN_JOINT_GAP_PT = 22;
 const GRIP_LENGTH_PT = 35;
@@ -50,8 +54,10 @@ export function getCompassLayout(pose: CompassPose, viewport: Viewport): Compass
   const span = (pose.radius * viewport.scale) / sizeScale;
   const splay = Math.max(0, MIN_JOINT_GAP_PT - span) / 2;
   const legRun = span / 2 + splay;
-  const rigidRise = Math.sqrt(Math.max(0, LEG_LENGTH_PT ** 2 - legRun ** 2));
-  const minRise = Math.min(legRun * MIN_LEG_SLOPE, LEG_LENGTH_PT);
+  const shorterSide = Math.min(viewport.width, viewport.height) / sizeScale;
+  const legLength = clamp(shorterSide * LEG_LENGTH_RATIO, MIN_LEG_LENGTH_PT, MAX_LEG_LENGTH_PT);
+  const rigidRise = Math.sqrt(Math.max(0, legLength ** 2 - legRun ** 2));
+  const minRise = Math.min(legRun * MIN_LEG_SLOPE, legLength);
   const hingeHeight = JOINT_HEIGHT_PT + Math.max(rigidRise, minRise);
 
   const needleTip = screenPose.position;

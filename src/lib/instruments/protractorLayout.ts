@@ -1,10 +1,10 @@
 import { type Display, getSizeScale } from './display';
 import { findHandlePosition, getHandleBounds, getHandleHitRadius } from './handles';
-import { getDistance, ORIGIN, type Point } from '../geometry/point';
-import { fromLocalPoint, type Pose, toLocalPoint } from '../geometry/pose';
+import { getDistance, getPolarPoint, ORIGIN, type Point } from '../geometry/point';
+import { type Pose, toLocalPoint } from '../geometry/pose';
 import { containsPoint, type Size } from '../geometry/rectangle';
 import { clamp } from '../geometry/scalar';
-import { toScreenPose } from '../geometry/viewport';
+import { toScreenPoint, toScreenPose } from '../geometry/viewport';
 
 /** Depth of the strip of body below the baseline. */
 export const PROTRACTOR_BASE_PT = 20;
@@ -14,7 +14,14 @@ export const PROTRACTOR_SCALE_PT = 44;
 const MIN_RADIUS_PT = 116;
 const MAX_RADIUS_PT = 250;
 const SCALE_HIT_SLOP_PT = 14;
-const HANDLE_OFFSET_PT = 17;
+const HANDLE_OFFSET_PT = 16;
+
+// Measured from the top of the scale. The handle is at a corner, or else slides along the rim.
+const CORNER_OFFSET_DEG = 101;
+const HANDLE_OFFSETS_DEG = [CORNER_OFFSET_DEG, 85, 70, 55, 40].flatMap((offset) => [
+  offset,
+  -offset,
+]);
 
 export type ProtractorPart = 'handle' | 'scale' | 'body';
 
@@ -24,14 +31,20 @@ export function getProtractorRadius({ width, height }: Size): number {
 }
 
 export function getProtractorHandle(pose: Pose, { viewport, isLeftHanded }: Display): Point {
-  const screenPose = toScreenPose(viewport, pose);
-  const offset = HANDLE_OFFSET_PT * getSizeScale(viewport);
-  const x = (getProtractorRadius(viewport) + offset) * (isLeftHanded ? -1 : 1);
-  const nearEnd = fromLocalPoint(screenPose, { x, y: offset });
-  const farEnd = fromLocalPoint(screenPose, { x: -x, y: offset });
-  const preferred = [nearEnd, farEnd].find((end) => containsPoint(getHandleBounds(viewport), end));
-  const center = screenPose.position;
-  return findHandlePosition(viewport, preferred ?? nearEnd, center, [center]);
+  const center = toScreenPoint(viewport, pose.position);
+  const distance = getProtractorRadius(viewport) + HANDLE_OFFSET_PT * getSizeScale(viewport);
+  const getRimPoint = (offsetDeg: number) =>
+    getPolarPoint(
+      center,
+      distance,
+      pose.rotationDeg - 90 + (isLeftHanded ? -offsetDeg : offsetDeg),
+    );
+  const reachablePoint = HANDLE_OFFSETS_DEG.map(getRimPoint).find((point) =>
+    containsPoint(getHandleBounds(viewport), point),
+  );
+  return findHandlePosition(viewport, reachablePoint ?? getRimPoint(CORNER_OFFSET_DEG), center, [
+    center,
+  ]);
 }
 
 export function findProtractorPart(

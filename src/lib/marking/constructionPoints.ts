@@ -1,18 +1,28 @@
 import { type Evidence, getCandidateCrossings, passesThrough } from './evidence';
-import { type BandInterval, getBandIntervals } from './lineBand';
 import { liesAlongLine } from './positionRules';
+import { memoizeLatest } from '../collections/memoize';
+import { intersectExtendedCurves } from '../geometry/intersection';
 import { getDistance, type Point } from '../geometry/point';
 import {
   getDistanceToLine,
   getDistanceToShape,
   getLineParameter,
+  getNearestPoint,
   isNearShape,
+  projectOntoLine,
 } from '../geometry/projection';
-import { EPSILON } from '../geometry/scalar';
-import { type Curve, getSegmentLength, type Segment, type Shape } from '../geometry/shape';
+import {
+  type Curve,
+  getDefiningPoints,
+  getSegmentLength,
+  type Segment,
+  type Shape,
+} from '../geometry/shape';
 
 /** Two construction points define a line when they are at least this far apart. */
 const MIN_POINT_SEPARATION = 20;
+/** Bounds the pairs that one search intersects. Every pair is tried among up to 32 curves. */
+const MAX_PAIR_COUNT = 32 * 32;
 
 /** One user or given curve through a candidate. A lone given point has no curve. */
 export interface ConstructionPoint {
@@ -20,95 +30,79 @@ export interface ConstructionPoint {
   readonly curve?: Curve;
 }
 
-type PositionFilter = (position: Point) => boolean;
+/**
+ * Returns the candidates whose `getError` is within tolerance: crossings, the most exact first,
+ * then given points. `curves` is ordered so that those which cross there are close together, and
+ * each is intersected only with its neighbours.
+ */
+function findCandidates(
+  evidence: Evidence,
+  curves: readonly Curve[],
+  getError: (position: Point) => number,
+): ConstructionPoint[] {
+  const { toleranceDist } = evidence.tolerances;
+  const neighborCount = Math.ceil(MAX_PAIR_COUNT / curves.length);
+  const crossings: (ConstructionPoint & { error: number })[] = [];
+  curves.forEach((curve, index) => {
+    for (const neighbor of curves.slice(index + 1, index + 1 + neighborCount)) {
+      for (const position of getCandidateCrossings(evidence, curve, neighbor)) {
+        const error = getError(position);
+        if (error > toleranceDist) continue;
+        crossings.push({ position, curve, error }, { position, curve: neighbor, error });
+      }
+    }
+  });
 
-function findGivenPoints(evidence: Evidence, isInRegion: PositionFilter): ConstructionPoint[] {
-  return evidence.givenPoints
-    .filter(isInRegion)
+  const givenPoints = evidence.givenPoints
+    .filter((position) => getError(position) <= toleranceDist)
     .flatMap((position) => [
       { position },
-      ...evidence.userCurves
+      ...curves
         .filter((curve) => passesThrough(curve, position))
         .map((curve) => ({ position, curve })),
     ]);
+  return [...crossings.sort((a, b) => a.error - b.error), ...givenPoints];
 }
 
-/** Returns the first candidate in the region where `curve` crosses one of `others`, if any. */
-function findCrossing(
-  evidence: Evidence,
-  curve: Curve,
-  others: readonly Curve[],
-  isInRegion: PositionFilter,
-): ConstructionPoint[] {
-  for (const other of others) {
-    const position = getCandidateCrossings(evidence, curve, other).find(isInRegion);
-    if (position) return [{ position, curve }];
-  }
-  return [];
-}
-
-/** Returns the candidates within tolerance of `center`, one for each curve that forms any. */
+/** Returns the candidates within tolerance of `center`. */
 export function findPointsAt(evidence: Evidence, center: Point): ConstructionPoint[] {
-  const { toleranceDist } = evidence.tolerances;
-  const isInRegion = (position: Point) => getDistance(position, center) <= toleranceDist;
   const nearestFirst = [...evidence.givenCurves, ...evidence.userCurves]
-    .filter((curve) => isNearShape(curve, center, toleranceDist))
+    .filter((curve) => isNearShape(curve, center, evidence.tolerances.toleranceDist))
     .sort((a, b) => getDistanceToShape(a, center) - getDistanceToShape(b, center));
-  return [
-    ...nearestFirst.flatMap((curve) => findCrossing(evidence, curve, nearestFirst, isInRegion)),
-    ...findGivenPoints(evidence, isInRegion),
-  ];
+  return findCandidates(evidence, nearestFirst, (position) => getDistance(position, center));
 }
 
-/** Sweeps along `line` and intersects only the curves that are near it over the same stretch. */
-function findCrossingsOnLine(evidence: Evidence, line: Segment, curves: readonly Curve[]) {
-  const { toleranceDist } = evidence.tolerances;
-  const length = getSegmentLength(line);
-  const isInInterval = (position: Point, { start, end }: BandInterval) => {
-    const distanceAlong = getLineParameter(line, position) * length;
-    return distanceAlong >= start - EPSILON && distanceAlong <= end + EPSILON;
-  };
+/** Returns where `line` crosses the curve's whole line or circle, or else passes closest to it. */
+function getNearestLinePoints(line: Segment, curve: Curve): Point[] {
+  const crossings = intersectExtendedCurves(line, curve);
+  return crossings.length > 0 ? crossings : [projectOntoLine(line, getDefiningPoints(curve)[0])];
+}
 
-  const bestCrossings = new Map<BandInterval, ConstructionPoint & { error: number }>();
-  const getError = (interval: BandInterval) => bestCrossings.get(interval)?.error ?? Infinity;
-  const recordCrossing = (interval: BandInterval, position: Point, error: number) => {
-    if (error < getError(interval) && isInInterval(position, interval)) {
-      bestCrossings.set(interval, { position, curve: interval.curve, error });
+/** Lists `curves` in the order that they come within `tolerance` of `line`, once for each time. */
+function orderAlongLine(curves: readonly Curve[], line: Segment, tolerance: number): Curve[] {
+  const contacts: { curve: Curve; parameter: number }[] = [];
+  for (const curve of curves) {
+    for (const linePoint of getNearestLinePoints(line, curve)) {
+      const contact = getNearestPoint(curve, linePoint);
+      if (getDistanceToLine(line, contact) > tolerance) continue;
+      contacts.push({ curve, parameter: getLineParameter(line, contact) });
     }
-  };
-
-  let openIntervals: BandInterval[] = [];
-  for (const interval of getBandIntervals(line, curves, toleranceDist)) {
-    openIntervals = openIntervals.filter((open) => open.end >= interval.start - EPSILON);
-    for (const open of openIntervals) {
-      for (const position of getCandidateCrossings(evidence, interval.curve, open.curve)) {
-        const error = getDistanceToLine(line, position);
-        if (error > toleranceDist) continue;
-        recordCrossing(interval, position, error);
-        recordCrossing(open, position, error);
-      }
-    }
-    openIntervals.push(interval);
   }
-  return [...bestCrossings.values()].sort((a, b) => a.error - b.error);
+  return contacts.sort((a, b) => a.parameter - b.parameter).map(({ curve }) => curve);
 }
 
 /**
- * Returns the candidates within tolerance of the infinite line through `line`, the most exact
- * crossings first. User segments along the line form none of them.
+ * Returns the candidates within tolerance of the infinite line through `line`. User segments along
+ * the line form none of them. Memoised, because the verdict and each diagnosis ask in turn.
  */
-export function findPointsOnLine(evidence: Evidence, line: Segment): ConstructionPoint[] {
+export const findPointsOnLine = memoizeLatest((evidence: Evidence, line: Segment) => {
   const { tolerances, givenCurves } = evidence;
   const userCurves = evidence.userCurves.filter(
     (curve) => curve.type !== 'segment' || !liesAlongLine(curve, line, tolerances),
   );
-  const isInRegion = (position: Point) =>
-    getDistanceToLine(line, position) <= tolerances.toleranceDist;
-  return [
-    ...findCrossingsOnLine(evidence, line, [...givenCurves, ...userCurves]),
-    ...findGivenPoints({ ...evidence, userCurves }, isInRegion),
-  ];
-}
+  const curves = orderAlongLine([...givenCurves, ...userCurves], line, tolerances.toleranceDist);
+  return findCandidates(evidence, curves, (position) => getDistanceToLine(line, position));
+});
 
 /** Tests whether `points`, which lie along `line`, include two that are far enough apart. */
 export function definesLine(points: readonly ConstructionPoint[], line: Segment): boolean {
@@ -119,8 +113,7 @@ export function definesLine(points: readonly ConstructionPoint[], line: Segment)
 
 /** Returns the construction points of a target's figure, or of a curve that leads to it. */
 export function findConstructionPoints(evidence: Evidence, shape: Shape): ConstructionPoint[] {
-  if (shape.type === 'point') return findPointsAt(evidence, shape.position);
-  if (shape.type !== 'segment') return findPointsAt(evidence, shape.center);
+  if (shape.type !== 'segment') return findPointsAt(evidence, getDefiningPoints(shape)[0]);
   const points = findPointsOnLine(evidence, shape);
   return definesLine(points, shape) ? points : [];
 }

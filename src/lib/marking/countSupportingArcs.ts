@@ -1,6 +1,7 @@
 import { findConstructionPoints } from './constructionPoints';
 import type { Evidence } from './evidence';
 import { liesOnCircle } from './positionRules';
+import { memoizeLatest } from '../collections/memoize';
 import { EXACT_DISTANCE } from '../geometry/scalar';
 import { type CircularCurve, type Curve, isCircularCurve, type Shape } from '../geometry/shape';
 
@@ -9,15 +10,15 @@ export const REQUIRED_ARC_COUNT = 2;
 const EXPANSION_COUNT = 2;
 /**
  * Expanding one curve scans every other. This bounds the scans in one expansion, so a diagram of
- * up to 64 curves is searched in full and a larger one along its most exact crossings.
+ * up to 40 curves is searched in full and a larger one along its most exact crossings.
  */
-const MAX_SCANNED_CURVE_COUNT = 64 * 64;
+const MAX_SCANNED_CURVE_COUNT = 40 * 40;
 
 /**
  * Counts the different circles, up to `REQUIRED_ARC_COUNT`, whose arcs pass through the
  * construction points of `figure`, or of the user curves that lead to them.
  */
-export function countSupportingArcs(evidence: Evidence, figure: Shape): number {
+export const countSupportingArcs = memoizeLatest((evidence: Evidence, figure: Shape): number => {
   const maxFrontierSize = Math.ceil(MAX_SCANNED_CURVE_COUNT / evidence.userCurves.length);
   const unvisitedCurves = new Set(evidence.userCurves);
   const arcs: CircularCurve[] = [];
@@ -41,4 +42,4 @@ export function countSupportingArcs(evidence: Evidence, figure: Shape): number {
     frontier = reachedCurves.slice(0, maxFrontierSize);
   }
   return arcs.length;
-}
+});

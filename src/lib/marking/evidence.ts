@@ -1,4 +1,5 @@
 import type { TargetMatch, Tolerances } from './positionRules';
+import { memoizeByIdentity } from '../collections/memoize';
 import type { ElementList } from '../diagram/diagram';
 import { getGivenElements, getShape, getUserElements } from '../diagram/element';
 import { intersectCurves } from '../geometry/intersection';
@@ -73,22 +74,30 @@ export function createEvidenceCollector(elements: ElementList): (match: TargetMa
   const userShapes = getDistinctUserShapes(elements);
   const fittedPoints = findFittedPoints(userShapes, givenShapes);
 
-  const findShapesAt = createShapeIndex([...givenShapes, ...userShapes], CENTER_TOLERANCE);
-  const shapesAtCenter = new Map(
-    userShapes.filter(isCircularCurve).map((arc) => [arc, findShapesAt(arc.center)]),
+  const findShapesAround = createShapeIndex([...givenShapes, ...userShapes], CENTER_TOLERANCE);
+
+  const findCenterSupport = (arc: CircularCurve, excluded?: ReadonlySet<Shape>) =>
+    findShapesAround(arc.center).find(
+      (shape) => isNearShape(shape, arc.center, CENTER_TOLERANCE) && !excluded?.has(shape),
+    );
+  const centerSupports = new Map(
+    userShapes.filter(isCircularCurve).map((arc) => [arc, findCenterSupport(arc)]),
   );
 
-  return ({ target, answers }) => {
+  return memoizeByIdentity(({ target, answers }) => {
     const answerSet = new Set(answers);
+    const hasSupportedCenter = (arc: CircularCurve) => {
+      const support = centerSupports.get(arc);
+      return support && (!answerSet.has(support) || findCenterSupport(arc, answerSet));
+    };
     // An arc from a centre on nothing is decoration, unless it was opened to a given point.
     const isCounting = (arc: CircularCurve) =>
-      shapesAtCenter.get(arc)?.some((shape) => shape !== arc && !answerSet.has(shape)) ||
-      givenPoints.some((point) => passesThrough(arc, point));
+      hasSupportedCenter(arc) || givenPoints.some((point) => passesThrough(arc, point));
     const userCurves = userShapes
       .filter(isCurve)
       .filter((curve) => !answerSet.has(curve) && (curve.type === 'segment' || isCounting(curve)));
     return { tolerances: target, givenPoints, givenCurves, userCurves, fittedPoints };
-  };
+  });
 }
 
 /** Tests for two arcs of unequal radii that were both opened to the same free user point. */

@@ -76,9 +76,7 @@ function orientCompass(pose: CompassPose, directionDeg: number): CompassPose {
 }
 
 function createRadiusMotions({ center, radius, tip }: OperationOf<'setRadius'>): Motion[] {
-  const directionDeg = tip
-    ? getDirectionDeg(center, tip)
-    : getDirectionDeg(center, { ...center, x: PLANE_CENTER.x });
+  const directionDeg = getDirectionDeg(center, tip ?? PLANE_CENTER);
   return [
     createCompassGlide((from) => orientCompass({ ...from, position: center }, directionDeg)),
     createCompassGlide((from) => ({ ...from, radius })),
@@ -127,7 +125,8 @@ function createAngleMotions({ vertex, angle }: OperationOf<'measureAngle'>): Mot
     }),
   };
   const rotationDeg = sweepDeg <= 0 ? startDeg : startDeg + 180;
-  return [createGlide('protractor', { position: vertex, rotationDeg }), count];
+  const glide = createGlide('protractor', { position: vertex, rotationDeg });
+  return sweepDeg === 0 ? [glide] : [glide, count];
 }
 
 export function createMotions(operation: Operation): Motion[] {

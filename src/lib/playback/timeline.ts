@@ -3,7 +3,7 @@ import { getOperationShape, type Operation, type Script, type ScriptStep } from 
 import type { ElementList } from '../diagram/diagram';
 import { createElement } from '../diagram/element';
 import { clamp } from '../geometry/scalar';
-import { getDefaultPoses } from '../instruments/poses';
+import { DEFAULT_POSES } from '../instruments/poses';
 
 const READING_MS_PER_CHARACTER = 62;
 const MIN_PAUSE_MS = 300;
@@ -47,7 +47,7 @@ function appendElement(elements: ElementList, operation: Operation): ElementList
 export function createTimeline(script: Script): Timeline {
   const clips: Clip[] = [];
   let timeMs = 0;
-  let frame: Frame = { elements: script.given, poses: getDefaultPoses(script.given, false) };
+  let frame: Frame = { elements: script.given, poses: DEFAULT_POSES };
 
   function appendClip(durationMs: number, getFrame: Clip['getFrame']) {
     clips.push({ startMs: timeMs, endMs: timeMs + durationMs, getFrame });

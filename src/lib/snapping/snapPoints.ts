@@ -10,7 +10,7 @@ import { EXACT_DISTANCE } from '../geometry/scalar';
 import { type Curve, getDefiningPoints, isCurve, isPointShape } from '../geometry/shape';
 
 /** Bounds the pairwise search where many curves pass close to the pointer. */
-const MAX_NEARBY_CURVE_COUNT = 24;
+const MAX_NEARBY_CURVE_COUNT = 16;
 
 type PointFilter = (point: Point) => boolean;
 

@@ -7,7 +7,9 @@ import { type DiagramElement, elementSchema } from '../diagram/element';
 /** From `start` up to but excluding `end`, over `elements` followed by `historyElements`. */
 type IndexRange = [start: number, end: number];
 
-const stackSchema = z.array(z.array(z.tuple([z.int().nonnegative(), z.int().positive()])));
+const NO_ELEMENTS: ElementList = [];
+
+const stackSchema = z.array(z.array(z.tuple([z.number(), z.number()])));
 
 const storedDiagramSchema = diagramHeaderSchema
   .extend({
@@ -19,7 +21,10 @@ const storedDiagramSchema = diagramHeaderSchema
   .refine(({ elements, historyElements, undoStack, redoStack }) =>
     [...undoStack, ...redoStack]
       .flat()
-      .every(([start, end]) => start < end && end <= elements.length + historyElements.length),
+      .every(
+        ([start, end]) =>
+          start >= 0 && start < end && end <= elements.length + historyElements.length,
+      ),
   );
 
 function toIndexRanges(indices: readonly number[]): IndexRange[] {
@@ -61,8 +66,9 @@ export function parseDiagram(text: string | null): Diagram | undefined {
 
   const { historyElements, undoStack, redoStack, ...fields } = storedDiagram;
   const allElements = [...fields.elements, ...historyElements];
+  // concat copies each range in one step, where flatMap would visit every element.
   const decodeSnapshot = (ranges: IndexRange[]) =>
-    ranges.flatMap(([start, end]) => allElements.slice(start, end));
+    NO_ELEMENTS.concat(...ranges.map(([start, end]) => allElements.slice(start, end)));
   return {
     ...fields,
     undoStack: undoStack.map(decodeSnapshot),

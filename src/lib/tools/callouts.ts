@@ -1,3 +1,4 @@
+import { getHandles } from './getHandles';
 import type { CalloutId } from './tips';
 import type { ToolState } from './toolState';
 import { findMinimum } from '../collections/findMinimum';
@@ -10,7 +11,7 @@ import {
   type Point,
 } from '../geometry/point';
 import { clampPoint, insetRectangle, type Size } from '../geometry/rectangle';
-import { getScreenBounds, toScreenPoint, type Viewport } from '../geometry/viewport';
+import { getScreenBounds, toScreenPoint } from '../geometry/viewport';
 import { getCompassLayout } from '../instruments/compassLayout';
 import { getSizeScale } from '../instruments/display';
 import { getPencilAxis } from '../instruments/pencil';
@@ -19,8 +20,11 @@ import { getBodySide, getRulerLayout, getRulerPencilPose } from '../instruments/
 
 const ANCHOR_CLEARANCE_PT = 19;
 const AREA_MARGIN_PT = 2;
-/** Weighs one point of overflow against one degree away from the preferred direction. */
-const OVERFLOW_COST = 10;
+const HANDLE_CLEARANCE_PT = 14;
+
+// Costs are in degrees away from the preferred direction.
+const OVERFLOW_COST = 2;
+const COVERED_HANDLE_COST = 360;
 
 /** A first-use label for the control at `anchor`, preferably on the side towards `directionDeg`. */
 export interface Callout {
@@ -88,8 +92,9 @@ export function getCallouts(state: ToolState): Callout[] {
 export function getCalloutPosition(
   { anchor, directionDeg }: Callout,
   size: Size,
-  viewport: Viewport,
+  state: ToolState,
 ): Point {
+  const { viewport } = state;
   const halfWidth = size.width / 2;
   const halfHeight = size.height / 2;
   const bounds = insetRectangle(
@@ -102,7 +107,13 @@ export function getCalloutPosition(
       ANCHOR_CLEARANCE_PT * getSizeScale(viewport) + (sideDeg % 180 === 0 ? halfWidth : halfHeight);
     const preferredCenter = getPolarPoint(anchor, distance, sideDeg);
     const center = clampPoint(bounds, preferredCenter);
+    const coveredHandles = getHandles(state).filter(
+      ({ position }) =>
+        Math.abs(position.x - center.x) < halfWidth + HANDLE_CLEARANCE_PT &&
+        Math.abs(position.y - center.y) < halfHeight + HANDLE_CLEARANCE_PT,
+    );
     const cost =
+      COVERED_HANDLE_COST * coveredHandles.length +
       OVERFLOW_COST * getDistance(center, preferredCenter) +
       Math.abs(getRotationDeg(directionDeg, sideDeg));
     return { center, cost };

@@ -2,12 +2,20 @@ import { finishGesture, type ToolResult } from './finishGesture';
 import { type PointerInput, reducePointerInput } from './pointerEvents';
 import { findRulerAnchors } from './ruler/rulerPlacement';
 import { reduceCommand, type ToolCommand } from './toolCommands';
-import { EMPTY_DRAFT, getIdleState, isGestureActive, type ToolState } from './toolState';
+import {
+  EMPTY_DRAFT,
+  getIdleState,
+  isGestureActive,
+  type ToolState,
+  updatePose,
+} from './toolState';
 import type { ElementList } from '../diagram/diagram';
+import { getGivenElements, getShape } from '../diagram/element';
 import type { Size } from '../geometry/rectangle';
 import { createFittedViewport } from '../geometry/viewport';
 import type { DisplayOptions } from '../instruments/display';
-import type { InstrumentPoses } from '../instruments/poses';
+import { findClearCompassPose } from '../instruments/findClearCompassPose';
+import { DEFAULT_POSES, type InstrumentPoses } from '../instruments/poses';
 import { isSnapPoint } from '../snapping/snapPoints';
 
 const DEFAULT_MARK_ANGLE_DEG = 90;
@@ -42,12 +50,19 @@ export function createToolState(
   };
 }
 
+/** Where the compass is clear of the figure depends on the area, so it waits for the first size. */
+function positionUnusedCompass(state: ToolState): ToolState {
+  if (state.poses.compass !== DEFAULT_POSES.compass) return state;
+  const figure = getGivenElements(state.elements).map(getShape);
+  return updatePose(state, 'compass', findClearCompassPose(figure, state));
+}
+
 /** Cancels any gesture, whose screen positions no longer mean what they did, and fits the plane. */
 function resizeViewport(state: ToolState, size: Size): ToolResult {
   const viewport = createFittedViewport(size);
   const { width, height } = state.viewport;
   if (viewport.width === width && viewport.height === height) return { state };
-  return finishGesture({ ...getIdleState(state), viewport });
+  return finishGesture(positionUnusedCompass({ ...getIdleState(state), viewport }));
 }
 
 /** Cancels any gesture and drops the anchors whose points no longer exist. */

@@ -1,6 +1,5 @@
 import type { ToolResult } from './finishGesture';
 import type { DragName, ToolState } from './toolState';
-import type { InstrumentName } from '../instruments/poses';
 
 /** Tip ids are stored on the device, so renaming one shows that tip again. */
 const TIP_BY_DRAG = {
@@ -17,7 +16,7 @@ const TIP_BY_DRAG = {
 } as const;
 
 export type CalloutId = (typeof TIP_BY_DRAG)[keyof typeof TIP_BY_DRAG];
-type TipId = CalloutId | `${InstrumentName}Tap`;
+type TipId = CalloutId | 'compassTap' | 'protractorTap';
 
 /** Returns the tip whose action `result` has just completed. `previous` is the state before it. */
 export function findCompletedTip(previous: ToolState, result: ToolResult): TipId | undefined {
@@ -28,7 +27,8 @@ export function findCompletedTip(previous: ToolState, result: ToolResult): TipId
   if (completedGesture === 'twist') return tool === 'compass' ? undefined : `${tool}Rotate`;
   if (completedGesture === 'tap') {
     if (edit) return 'protractorMark';
-    return state.poses[tool].position === previous.poses[tool].position ? undefined : `${tool}Tap`;
+    const hasMoved = state.poses[tool].position !== previous.poses[tool].position;
+    return hasMoved && tool !== 'ruler' ? `${tool}Tap` : undefined;
   }
   const tipByDrag: Partial<Record<DragName, CalloutId>> = TIP_BY_DRAG;
   return tipByDrag[completedGesture];

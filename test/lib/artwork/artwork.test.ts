@@ -36,10 +36,10 @@ test('500 elements take one path for each style', () => {
   expect(artwork.filter(({ kind }) => kind === 'path')).toHaveLength(5);
 });
 
-test('strokes keep their screen width when zoomed', () => {
+test('lines, arcs and points keep their screen width when zoomed', () => {
   expect(
     getStrokeWidths({ ...DISPLAY, viewport: anchorViewport(DISPLAY.viewport, ORIGIN, ORIGIN, 6) }),
-  ).toEqual([2, 1.4, 2]);
+  ).toEqual([2, 1.4, 2, 7]);
 });
 
 test('Not yet draws the attempt in dashed red', () => {

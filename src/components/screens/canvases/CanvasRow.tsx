@@ -11,6 +11,7 @@ import { SwipeActions } from './SwipeActions';
 import { radii, spacing, colors } from '../../../constants/theme';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useDiagramStore } from '../../../hooks/useStores';
+import { useWindowClass } from '../../../hooks/useWindowClass';
 import type { CanvasEntry } from '../../../lib/storage/canvasIndex';
 import { countDaysAgo, formatDay, formatTime } from '../../../lib/text/format';
 import { i18n } from '../../../platform/i18n';
@@ -26,11 +27,11 @@ function describeEditTime(editedAt: Date, now: Date): string {
   return i18n.t('canvases.edited', { day, time: formatTime(editedAt) });
 }
 
-/** Reads its diagram only once the row is rendered. The tile stays blank if that read fails. */
-function CanvasThumbnail({ canvasId }: { readonly canvasId: string }) {
+/** Reads the diagram only once its row is rendered. The tile stays blank if that read fails. */
+function useCanvasElements(canvasId: string) {
   const loadPreviews = useDiagramStore((state) => state.loadPreviews);
   useAsyncResult(useCallback(() => loadPreviews([canvasId]), [loadPreviews, canvasId]));
-  return <Thumbnail elements={useDiagramStore((state) => state.previews[canvasId]?.elements)} />;
+  return useDiagramStore((state) => state.previews[canvasId]?.elements);
 }
 
 interface CanvasRowProps {
@@ -40,6 +41,8 @@ interface CanvasRowProps {
 
 export const CanvasRow = memo(function CanvasRow({ canvas, onRequestDialog }: CanvasRowProps) {
   const { t } = useTranslation();
+  const { isTablet } = useWindowClass();
+  const elements = useCanvasElements(canvas.id);
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
   const editTime = describeEditTime(new Date(canvas.updatedAt), use(ServicesContext).getNow());
@@ -65,7 +68,8 @@ export const CanvasRow = memo(function CanvasRow({ canvas, onRequestDialog }: Ca
       <RowCard
         title={canvas.name}
         description={editTime}
-        tile={<CanvasThumbnail canvasId={canvas.id} />}
+        tile={<Thumbnail elements={elements} isLarge={isTablet} />}
+        isStacked={isTablet}
         action={
           <IconButton
             icon="ellipsis-horizontal"

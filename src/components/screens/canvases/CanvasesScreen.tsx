@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,12 +19,15 @@ const RENDER_WINDOW_SIZE = 2;
 
 export function CanvasesScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const entries = useCanvasStore((state) => state.entries);
   const createCanvas = useCanvasStore((state) => state.createCanvas);
   const indexLoad = useAsyncResult(useCanvasStore((state) => state.loadCanvases));
   const [dialogRequest, setDialogRequest] = useState<CanvasDialogRequest | null>(null);
 
   function handleCreate() {
+    // The second tap of a double tap arrives while the first canvas is opening.
+    if (!navigation.isFocused()) return;
     const canvasId = createCanvas();
     if (canvasId) router.navigate(`/canvas/${canvasId}`);
     else setDialogRequest({ type: 'limit' });

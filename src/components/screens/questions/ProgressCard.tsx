@@ -23,7 +23,7 @@ const LOGO = buildLogoArtwork(LOGO_SIZE.width);
 
 export function ProgressCard() {
   const { t } = useTranslation();
-  const { isNarrow } = useWindowClass();
+  const { isNarrow, isWide } = useWindowClass();
   const previews = useDiagramStore((state) => state.previews);
   const correctCount = countCorrectQuestions(previews);
   const nextQuestion = findQuestionToContinue(previews);
@@ -31,10 +31,11 @@ export function ProgressCard() {
     (question) => getQuestionStatus(previews, question) !== 'notStarted',
   );
   const summary = t('questions.progress', { correct: correctCount, total: questions.length });
+  const rowStyle = [styles.row, isWide && styles.half];
 
   return (
-    <View style={styles.card}>
-      <View style={styles.row}>
+    <View style={[styles.card, isWide && styles.wideCard]}>
+      <View style={rowStyle}>
         <View style={styles.summary}>
           <AppText size="largeTitle" weight="medium" color={colors.textInverse}>
             {summary}
@@ -51,7 +52,7 @@ export function ProgressCard() {
       </View>
       {nextQuestion ? (
         <Touchable
-          style={[styles.row, styles.footer]}
+          style={[rowStyle, styles.footer]}
           onPress={() => router.navigate(`/question/${nextQuestion.id}`)}
         >
           <AppText weight="medium" color={colors.primaryStrong} style={styles.footerText}>
@@ -62,7 +63,7 @@ export function ProgressCard() {
           <Icon name="arrow-forward" size={20} color={colors.primaryStrong} />
         </Touchable>
       ) : (
-        <View style={[styles.row, styles.footer, styles.completedFooter]}>
+        <View style={[rowStyle, styles.footer, styles.completedFooter]}>
           <Icon name="checkmark-circle" color={colors.textInverse} />
           <AppText weight="medium" color={colors.textInverse} style={styles.footerText}>
             {t('questions.allCorrect')}
@@ -81,6 +82,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
     ...shadows.medium,
   },
+  wideCard: { flexDirection: 'row', gap: spacing.xl, padding: spacing.xl },
+  half: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   summary: { flex: 1, gap: spacing.sm },
   logo: { borderRadius: radii.lg, backgroundColor: colors.primaryStrong },

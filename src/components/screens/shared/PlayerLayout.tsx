@@ -11,7 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import { surfaces } from '../../ui/surfaces';
 
 /** The panel has a fixed size, so the picture does not move when the caption's length changes. */
-const BOTTOM_PANEL_HEIGHT = 280;
+const BOTTOM_PANEL_HEIGHTS = { narrow: 236, standard: 280 };
 
 interface PlayerLayoutProps {
   readonly caption: string;
@@ -25,7 +25,8 @@ interface PlayerLayoutProps {
 /** The full-screen frame of the video player and the step player. */
 export function PlayerLayout({ caption, title, headerAction, stage, children }: PlayerLayoutProps) {
   const { t } = useTranslation();
-  const { isLandscape } = useWindowClass();
+  const { isLandscape, isNarrow } = useWindowClass();
+  const height = BOTTOM_PANEL_HEIGHTS[isNarrow ? 'narrow' : 'standard'];
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={surfaces.screen}>
       <HeaderBar
@@ -38,7 +39,7 @@ export function PlayerLayout({ caption, title, headerAction, stage, children }: 
         <View style={styles.stage}>{stage}</View>
         {children && (
           <SafeAreaView edges={['bottom']} style={[styles.panel, isLandscape && styles.sidePanel]}>
-            <View style={[styles.panelContent, isLandscape ? styles.body : styles.bottomContent]}>
+            <View style={[styles.panelContent, isLandscape ? styles.body : { height }]}>
               {children}
             </View>
           </SafeAreaView>
@@ -65,5 +66,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  bottomContent: { height: BOTTOM_PANEL_HEIGHT },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
 import { colors } from '../../../constants/theme';
+import { useWindowClass } from '../../../hooks/useWindowClass';
 import { formatDuration } from '../../../lib/text/format';
 import { type Video, videos } from '../../../lib/videos/videoCatalog';
 import { videoPosters } from '../../../platform/videoAssets';
@@ -13,12 +14,16 @@ import { RowCard } from '../../ui/RowCard';
 import { TabScreen } from '../shared/TabScreen';
 
 function VideoRow({ video: { id, title, durationSec } }: { readonly video: Video }) {
+  const { isTablet } = useWindowClass();
   const duration = formatDuration(durationSec);
   return (
     <RowCard
       title={title}
       description={duration}
-      tile={<Image source={videoPosters[id]} style={styles.poster} />}
+      tile={
+        <Image source={videoPosters[id]} style={isTablet ? styles.largePoster : styles.poster} />
+      }
+      isStacked={isTablet}
       accessory={<Icon name="play-circle" size={36} color={colors.primary} />}
       onPress={() => router.navigate(`/video/${id}`)}
     >
@@ -40,4 +45,5 @@ export function VideosScreen() {
 
 const styles = StyleSheet.create({
   poster: { width: 100, height: 75 },
+  largePoster: { width: 280, height: 210 },
 });

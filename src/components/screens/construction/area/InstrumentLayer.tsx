@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { durations } from '../../../../constants/theme';
 import { useSetting } from '../../../../hooks/useStores';
-import { buildInstrumentArtwork } from '../../../../lib/artwork/toolArtwork';
+import { buildInstrumentArtwork, buildTouchMarks } from '../../../../lib/artwork/toolArtwork';
 import { getSizeScale } from '../../../../lib/instruments/display';
 import { getCallouts } from '../../../../lib/tools/callouts';
 import { getHandles } from '../../../../lib/tools/getHandles';
@@ -28,7 +28,10 @@ function Instrument() {
 
   return (
     <>
-      <ArtworkLayer artwork={buildInstrumentArtwork(toolState)} size={viewport} />
+      <ArtworkLayer
+        artwork={[...buildInstrumentArtwork(toolState), ...buildTouchMarks(toolState)]}
+        size={viewport}
+      />
       {callouts
         .filter(({ id }) => !completedTipIds.includes(id))
         .map((callout) => (
@@ -36,7 +39,7 @@ function Instrument() {
             key={callout.id}
             callout={callout}
             text={t(`tips.${callout.id}`)}
-            viewport={viewport}
+            toolState={toolState}
           />
         ))}
       {getHandles(toolState).map((handle) => (

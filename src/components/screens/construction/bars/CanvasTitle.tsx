@@ -9,16 +9,17 @@ import { Touchable } from '../../../ui/Touchable';
 
 interface CanvasTitleProps {
   readonly canvasId: string;
+  readonly isCentered: boolean;
   readonly onRename: () => void;
 }
 
-export function CanvasTitle({ canvasId, onRename }: CanvasTitleProps) {
+export function CanvasTitle({ canvasId, isCentered, onRename }: CanvasTitleProps) {
   const { t } = useTranslation();
   const name = useDiagramStore((state) => state.diagrams[canvasId]?.name ?? '');
   return (
     <Touchable
       aria-label={t('construction.renameTitle', { name })}
-      style={styles.title}
+      style={[styles.title, isCentered && styles.centered]}
       onPress={onRename}
     >
       <HeaderTitle title={name} isCentered={false} />
@@ -29,4 +30,5 @@ export function CanvasTitle({ canvasId, onRename }: CanvasTitleProps) {
 
 const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  centered: { justifyContent: 'center' },
 });

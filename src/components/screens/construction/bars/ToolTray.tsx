@@ -13,7 +13,7 @@ import { useLayoutMode } from '../useLayoutMode';
 export function ToolTray() {
   const { t } = useTranslation();
   const layoutMode = useLayoutMode();
-  const { isTablet } = useWindowClass();
+  const { isTablet, isNarrow } = useWindowClass();
   const activeTool = useToolState((state) => state.tool);
   const sendToolEvent = useSendToolEvent();
 
@@ -27,7 +27,12 @@ export function ToolTray() {
             key={tool}
             aria-label={t(tool === 'select' ? 'tools.selectLabel' : `tools.${tool}`)}
             aria-selected={isActive}
-            style={[buttonStyles.base, buttonStyles[layoutMode], isActive && buttonStyles.active]}
+            style={[
+              buttonStyles.base,
+              buttonStyles[layoutMode],
+              isNarrow && buttonStyles.sizedToLabel,
+              isActive && buttonStyles.active,
+            ]}
             onPress={() => sendToolEvent({ type: 'selectTool', tool })}
           >
             <ToolIcon tool={tool} color={color} />
@@ -57,7 +62,8 @@ const trayStyles = StyleSheet.create({
 const buttonStyles = StyleSheet.create({
   base: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.md },
   active: { backgroundColor: colors.primary },
-  portrait: { flexGrow: 1, height: 56, gap: spacing.xs },
+  sizedToLabel: { flexBasis: 'auto' },
+  portrait: { flexGrow: 1, flexBasis: 0, height: 56, gap: spacing.xs },
   tabletLandscape: { height: 68, gap: spacing.xs },
   phoneLandscape: { flex: 1, maxHeight: 54 },
 });

@@ -24,47 +24,53 @@ export function TopBar({ diagramId, question, onOpenDialog }: TopBarProps) {
   const { t } = useTranslation();
   const { isWide } = useWindowClass();
 
-  const editButtons = (
-    <>
+  const helpButton = question && <HelpButton question={question} />;
+
+  const actions = (
+    <View style={isWide ? styles.inlineActions : styles.secondRow}>
       <HistoryButtons diagramId={diagramId} />
       <IconButton
         icon="refresh-outline"
         label={t('construction.reset')}
         onPress={() => onOpenDialog('reset')}
       />
+      {!question && <View style={styles.spacer} />}
       <IconButton
         icon="ellipsis-horizontal"
         iconSize={20}
         label={t('construction.more')}
         onPress={() => onOpenDialog('more')}
       />
-    </>
-  );
-
-  if (!question) {
-    return (
-      <HeaderBar leading={<BackButton />} trailing={editButtons}>
-        <CanvasTitle canvasId={diagramId} onRename={() => onOpenDialog('rename')} />
-      </HeaderBar>
-    );
-  }
-
-  const helpButton = <HelpButton question={question} />;
-  const actions = (
-    <View style={isWide ? styles.inlineActions : styles.secondRow}>
-      {editButtons}
-      <View style={styles.spacer} />
-      <HintButton question={question} />
-      {isWide && helpButton}
-      <CheckButton question={question} />
+      {question && (
+        <>
+          <View style={styles.spacer} />
+          <HintButton question={question} />
+          {isWide && helpButton}
+          <CheckButton question={question} />
+        </>
+      )}
     </View>
   );
-  const caption = t('construction.position', { number: question.number, total: questions.length });
 
   return (
     <View>
       <HeaderBar leading={<BackButton />} trailing={isWide ? actions : helpButton}>
-        <HeaderTitle caption={caption} title={question.title} isCentered={!isWide} />
+        {question ? (
+          <HeaderTitle
+            caption={t('construction.position', {
+              number: question.number,
+              total: questions.length,
+            })}
+            title={question.title}
+            isCentered={!isWide}
+          />
+        ) : (
+          <CanvasTitle
+            canvasId={diagramId}
+            isCentered={!isWide}
+            onRename={() => onOpenDialog('rename')}
+          />
+        )}
       </HeaderBar>
       {!isWide && actions}
     </View>

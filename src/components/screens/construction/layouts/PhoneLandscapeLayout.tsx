@@ -1,12 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useHasMessage } from '../useHasMessage';
 import { HandedRow } from './HandedRow';
 import type { LayoutSlots } from './layoutSlots';
 import { spacing } from '../../../../constants/theme';
 import { surfaces } from '../../../ui/surfaces';
 
-const PANEL_WIDTH = 232;
+const MIN_PANEL_WIDTH = 232;
 
 export function PhoneLandscapeLayout({
   topBar,
@@ -16,6 +17,7 @@ export function PhoneLandscapeLayout({
   options,
   tray,
 }: LayoutSlots) {
+  const hasMessage = useHasMessage();
   return (
     <SafeAreaView style={surfaces.screen}>
       {topBar}
@@ -24,8 +26,7 @@ export function PhoneLandscapeLayout({
         {drawingArea}
         <View style={styles.panel}>
           <ScrollView contentContainerStyle={styles.section}>
-            {messages}
-            {prompt}
+            {hasMessage ? messages : prompt}
           </ScrollView>
           <View style={styles.section}>{options}</View>
         </View>
@@ -35,6 +36,6 @@ export function PhoneLandscapeLayout({
 }
 
 const styles = StyleSheet.create({
-  panel: { width: PANEL_WIDTH },
+  panel: { width: '32%', minWidth: MIN_PANEL_WIDTH },
   section: { gap: spacing.sm, padding: spacing.sm },
 });

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -11,22 +10,6 @@ import { useToolState } from '../constructionContext';
 
 const MAX_CONTROLS_WIDTH = 560;
 
-/** Shows messages under the plane if they fit there, and otherwise over the prompt. */
-function MessageOverlay({ children }: { readonly children: ReactNode }) {
-  const [size, handleLayout] = useMeasuredSize();
-  const spareHeight = useToolState((state) => createFittedViewport(state.viewport).offset.y);
-  const gap = spareHeight - (size?.height ?? 0);
-  const position = gap >= 0 ? { bottom: Math.min(spacing.sm, gap / 2) } : { top: 0 };
-  return (
-    <View
-      style={[styles.messages, position, !size?.height && styles.unmeasured]}
-      onLayout={handleLayout}
-    >
-      {children}
-    </View>
-  );
-}
-
 export function PortraitLayout({
   topBar,
   prompt,
@@ -35,13 +18,27 @@ export function PortraitLayout({
   options,
   tray,
 }: LayoutSlots) {
+  const [messagesSize, handleMessagesLayout] = useMeasuredSize();
+  const spareHeight = useToolState((state) => createFittedViewport(state.viewport).offset.y);
+  const messagesHeight = messagesSize?.height ?? 0;
+  // Messages go under the plane if they fit there, and otherwise replace the prompt.
+  const isPromptReplaced = messagesHeight > Math.max(0, spareHeight);
+  const messagesPosition = isPromptReplaced
+    ? { top: 0 }
+    : { bottom: Math.min(spacing.sm, (spareHeight - messagesHeight) / 2) };
+
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={surfaces.screen}>
       {topBar}
       <View style={styles.body}>
-        {prompt && <View style={styles.prompt}>{prompt}</View>}
+        {prompt && <View style={[styles.prompt, isPromptReplaced && styles.hidden]}>{prompt}</View>}
         {drawingArea}
-        <MessageOverlay>{messages}</MessageOverlay>
+        <View
+          style={[styles.messages, messagesPosition, messagesHeight === 0 && styles.hidden]}
+          onLayout={handleMessagesLayout}
+        >
+          {messages}
+        </View>
       </View>
       <SafeAreaView edges={['bottom']} style={styles.footer}>
         <View style={styles.controls}>
@@ -63,7 +60,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
-  unmeasured: { opacity: 0 },
+  hidden: { opacity: 0 },
   footer: {
     alignItems: 'center',
     borderTopWidth: 1,

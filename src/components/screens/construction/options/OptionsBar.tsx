@@ -16,17 +16,19 @@ export function OptionsBar() {
   const tool = useToolState((state) => state.tool);
   const isInPanel = useLayoutMode() === 'phoneLandscape';
   return (
-    <View
-      testID="options-bar"
-      style={[styles.bar, isInPanel ? styles.wrapped : styles.fixedHeight]}
-    >
+    <View>
       <ShortcutTip />
-      {tool === 'select' && <SelectOptions />}
-      {tool === 'ruler' && <RulerOptions />}
-      {tool === 'compass' && <CompassOptions />}
-      {tool === 'protractor' && <ProtractorOptions />}
-      {tool === 'point' && <Instruction>{t('options.pointInstruction')}</Instruction>}
-      {tool === 'eraser' && <Instruction>{t('options.eraserInstruction')}</Instruction>}
+      <View
+        testID="options-bar"
+        style={[styles.bar, isInPanel ? styles.wrapped : styles.fixedHeight]}
+      >
+        {tool === 'select' && <SelectOptions />}
+        {tool === 'ruler' && <RulerOptions />}
+        {tool === 'compass' && <CompassOptions />}
+        {tool === 'protractor' && <ProtractorOptions />}
+        {tool === 'point' && <Instruction>{t('options.pointInstruction')}</Instruction>}
+        {tool === 'eraser' && <Instruction>{t('options.eraserInstruction')}</Instruction>}
+      </View>
     </View>
   );
 }
