@@ -74,7 +74,7 @@ test.describe('on a tablet', () => {
       'stroke-width',
       '4',
     );
-    await expect(app.getByTestId('plane').getByText('A')).toHaveAttribute('font-size', '30');
+    await expect(app.getByTestId('plane').getByText('A')).toHaveCSS('font-size', '30px');
     await expect(app.getText(/^Construct the perpendicular/)).toHaveCSS('font-size', '28px');
   });
 

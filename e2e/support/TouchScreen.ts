@@ -1,9 +1,15 @@
 import type { CDPSession } from '@playwright/test';
+import { setTimeout } from 'node:timers/promises';
 
 import type { Point } from '../../src/lib/geometry/point';
 
+/** Chromium treats a finger that lifts while moving as a fling, and swallows the next tap. */
+const REST_BEFORE_RELEASE_MS = 120;
+
 /** Sends real touch events through the DevTools protocol. Positions are in page pixels. */
 export class TouchScreen {
+  private hasMoved = false;
+
   constructor(private readonly session: CDPSession) {}
 
   private async dispatch(
@@ -19,11 +25,14 @@ export class TouchScreen {
   }
 
   move(...fingers: Point[]) {
+    this.hasMoved = true;
     return this.dispatch('touchMove', fingers);
   }
 
-  release() {
-    return this.dispatch('touchEnd', []);
+  async release() {
+    if (this.hasMoved) await setTimeout(REST_BEFORE_RELEASE_MS);
+    this.hasMoved = false;
+    await this.dispatch('touchEnd', []);
   }
 
   cancel() {

@@ -10,6 +10,16 @@ export const WINDOW_SIZES = [
   { width: 1180, height: 820 },
 ];
 
+export const SCREEN_PATHS = {
+  questions: '/',
+  canvases: '/canvases',
+  videos: '/videos',
+  settings: '/settings',
+  construction: '/question/q26',
+  solution: '/solution/q1',
+  player: '/video/angle60',
+};
+
 /** Chromium reports these for a file or a vibration that the test itself has refused. */
 const BROWSER_MESSAGE_PATTERN = /Failed to load resource|navigator\.vibrate/;
 

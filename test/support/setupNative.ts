@@ -5,6 +5,10 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// Jest would load the compiled file, whose worklets Babel cannot detect. Metro loads the source.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 jest.mock('expo-video', () => jest.requireActual('./fakeVideoModule'));
 jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');

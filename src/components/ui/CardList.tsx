@@ -5,16 +5,15 @@ import { sizes, spacing } from '../../constants/theme';
 
 const HALF_GAP = spacing.md / 2;
 
-interface CardListProps<Item> extends Pick<
-  FlatListProps<Item>,
-  'data' | 'initialNumToRender' | 'windowSize'
-> {
+interface CardListProps<Item> extends Pick<FlatListProps<Item>, 'data' | 'windowSize'> {
+  readonly initialCardCount?: number;
   readonly header?: ReactElement;
   readonly renderCard: (item: Item) => ReactElement;
 }
 
 /** A virtualised list of cards that goes to two columns in a wide window. */
 export function CardList<Item extends { readonly id: string }>({
+  initialCardCount = 10,
   header,
   renderCard,
   ...listProps
@@ -26,6 +25,7 @@ export function CardList<Item extends { readonly id: string }>({
       // FlatList cannot change its column count while mounted.
       key={columnCount}
       numColumns={columnCount}
+      initialNumToRender={Math.ceil(initialCardCount / columnCount)}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={cellStyle}>{renderCard(item)}</View>}
       ListHeaderComponent={header}

@@ -40,6 +40,12 @@ export function Dialog({ title, children, hasTextField = false, onClose }: Dialo
             bounces={false}
             contentContainerStyle={styles.content}
           >
+            <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.card}>
+              <AppText role="heading" size="title" weight="medium">
+                {title}
+              </AppText>
+              {children}
+            </View>
             {!hasTextField && (
               <Pressable
                 aria-hidden
@@ -49,12 +55,6 @@ export function Dialog({ title, children, hasTextField = false, onClose }: Dialo
                 onPress={onClose}
               />
             )}
-            <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.card}>
-              <AppText role="heading" size="title" weight="medium">
-                {title}
-              </AppText>
-              {children}
-            </View>
           </ScrollView>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   keyboardArea: { flex: 1 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   card: {
+    zIndex: 1,
     width: '100%',
     maxWidth: sizes.maxDialogWidth,
     gap: spacing.md,

@@ -49,7 +49,7 @@ export function QuestionsScreen() {
     >
       <CardList
         data={questions.filter((question) => topic === null || question.topic === topic)}
-        initialNumToRender={questions.length}
+        initialCardCount={questions.length}
         header={header}
         renderCard={(question) => <QuestionRow question={question} />}
       />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../../../constants/theme';
 import { useDiagramStore } from '../../../../hooks/useStores';
+import { useWindowClass } from '../../../../hooks/useWindowClass';
 import type { Diagnosis, MarkResult } from '../../../../lib/marking/markResult';
 import { findNextQuestion } from '../../../../lib/questions/questionProgress';
 import type { Question } from '../../../../lib/questions/questionSchema';
@@ -18,6 +19,7 @@ import { closeScreen } from '../../shared/navigation';
 import { useConstruction } from '../constructionContext';
 import { useLayoutMode } from '../useLayoutMode';
 
+const CAPPED_TEXT = { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 const CORRECT = { tone: 'success', icon: 'checkmark-circle', titleKey: 'result.correct' } as const;
 const INCORRECT = { tone: 'danger', icon: 'close-circle', titleKey: 'result.notYet' } as const;
 
@@ -55,37 +57,41 @@ interface ResultBannerProps {
 export function ResultBanner({ question, result }: ResultBannerProps) {
   const { t } = useTranslation();
   const layoutMode = useLayoutMode();
+  const { isNarrow } = useWindowClass();
   const dismissBanner = useConstruction((state) => state.dismissBanner);
   const { tone, icon, titleKey, message, detail } = describeResult(result, question);
+
+  const isCompact = isNarrow || layoutMode === 'phoneLandscape';
+  const color = colors[tone];
 
   return (
     <Banner
       tone={tone}
       announcement={`${t(titleKey)}. ${message} ${detail}`.trim()}
-      style={[styles.banner, layoutMode !== 'phoneLandscape' && styles.row]}
+      style={[styles.row, styles.banner]}
     >
       <Touchable
         accessibilityHint={t('common.close')}
-        style={[styles.row, styles.content]}
+        style={[styles.row, styles.fill]}
         onPress={dismissBanner}
       >
-        <Icon name={icon} size={32} color={colors[tone]} />
-        <View style={[styles.text, layoutMode === 'tabletLandscape' && styles.inlineText]}>
-          <AppText
-            size="headline"
-            weight="medium"
-            color={colors[tone]}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {t(titleKey)}
-          </AppText>
-          <MathText maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{message}</MathText>
+        {!isCompact && <Icon name={icon} size={32} color={color} />}
+        <View style={[styles.fill, layoutMode === 'tabletLandscape' && styles.inlineText]}>
+          <View style={styles.row}>
+            {isCompact && <Icon name={icon} size={20} color={color} />}
+            <AppText size="headline" weight="medium" color={color} {...CAPPED_TEXT}>
+              {t(titleKey)}
+            </AppText>
+          </View>
+          <MathText size={isNarrow ? 'caption' : 'body'} {...CAPPED_TEXT}>
+            {message}
+          </MathText>
           {detail !== '' && (
             <MathText
               size="caption"
               color={colors.textSecondary}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.detail}
+              {...CAPPED_TEXT}
             >
               {detail}
             </MathText>
@@ -98,14 +104,13 @@ export function ResultBanner({ question, result }: ResultBannerProps) {
 }
 
 const styles = StyleSheet.create({
-  banner: { gap: spacing.sm, padding: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  content: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
-  text: { flex: 1 },
+  banner: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
   inlineText: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     columnGap: spacing.md,
   },
   detail: { width: '100%' },
