@@ -8,8 +8,10 @@ export async function scaleText(page: Page, fontScale: number) {
   await page.locator('[dir="auto"]:not([data-scaled])').evaluateAll((textElements, scale) => {
     for (const element of textElements) {
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'))!;
-      const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } =
-        element[fiberKey].return.memoizedProps;
+      let fiber = element[fiberKey];
+while (fiber.type?.displayName !== 'Text') fiber = fiber.return;
+const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } =
+        fiber.memoizedProps;
       const factor = allowFontScaling ? Math.min(scale, maxFontSizeMultiplier) : 1;
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
