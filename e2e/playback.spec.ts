@@ -50,8 +50,8 @@ test('a teacher demonstrates, replays, resets and demonstrates again in Projecto
   await app.tapButton('Done');
 
   await app.confirmReset();
-  await app.tapButton('Compass');
-  await bisectWithShortcuts(app, 300, 240);
+
+  await bisectWithShortcuts(app);
   await app.tapButton('Check');
   await expect(app.banner).toContainText('Correct');
 });

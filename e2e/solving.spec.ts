@@ -58,6 +58,27 @@ test('the tap shortcuts solve question 1 in eleven gestures, and it survives a r
   await app.expectDrawn('1 line, 2 arcs');
 });
 
+test('a new student solves question 1 by doing only what the screen says', async ({ app }) => {
+  await app.launch();
+  await app.tapButton(/^Start:/);
+  await app.tapPlane(A);
+  await app.dragHandle('compass-radius-handle', { x: 150, y: 0 });
+  await app.rotateHandle('compass-sweep-handle', A, 380);
+  await app.tapPlane(B);
+  await app.rotateHandle('compass-sweep-handle', B, 250);
+  await expect(app.page.getByTestId(/^tip-/)).toHaveCount(0);
+
+  await app.tapButton('Ruler');
+  await app.tapPlane(UPPER_CROSSING);
+  await expect(app.getText('Now tap a second point.')).toBeVisible();
+  await app.tapPlane(LOWER_CROSSING);
+  await expect(app.getText(/Drag the pencil to draw/)).toBeVisible();
+  await app.dragPlane({ x: 620, y: 200 }, { x: 620, y: 700 });
+  await app.tapButton('Check');
+
+  await expect(app.banner).toContainText('Correct');
+});
+
 for (const number of ONE_QUESTION_PER_TOPIC) {
   test(`touch solves question ${number}, on ${getQuestion(number).topic}`, async ({ app }) => {
     await app.openQuestion(number);

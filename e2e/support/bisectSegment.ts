@@ -6,12 +6,12 @@ import { A, B } from '../../test/support/ToolDriver';
 export const UPPER_CROSSING = { x: 500, y: 151.4 };
 export const LOWER_CROSSING = { x: 500, y: 598.6 };
 
-/** Solves question 1 in ten gestures, from a compass with the given radius and direction. */
-export async function bisectWithShortcuts(app: AppPage, radius = 150, directionDeg = 0) {
+/** Solves question 1 in ten gestures, from the state that it opens in. */
+export async function bisectWithShortcuts(app: AppPage) {
   await app.tapPlane(A);
   await app.dragHandle(
     'compass-radius-handle',
-    subtractPoints(getPolarPoint(A, 300, -60), getPolarPoint(A, radius, directionDeg)),
+    subtractPoints(getPolarPoint(A, 300, -60), getPolarPoint(A, 150, 0)),
   );
   await app.rotateHandle('compass-sweep-handle', A, 120);
   await app.tapPlane(B);

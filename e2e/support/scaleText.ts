@@ -9,9 +9,8 @@ export async function scaleText(page: Page, fontScale: number) {
     for (const element of textElements) {
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'))!;
       let fiber = element[fiberKey];
-while (fiber.type?.displayName !== 'Text') fiber = fiber.return;
-const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } =
-        fiber.memoizedProps;
+      while (fiber.type?.displayName !== 'Text') fiber = fiber.return;
+      const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } = fiber.memoizedProps;
       const factor = allowFontScaling ? Math.min(scale, maxFontSizeMultiplier) : 1;
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;

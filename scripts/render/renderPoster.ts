@@ -31,7 +31,7 @@ export function renderPoster(timeline: Timeline): Promise<Buffer> {
   const elements = frame.elements.filter(({ given, type }) => given || type !== 'point');
   const artwork = [
     ...buildFigureArtwork(elements, viewport, INK_SCALE),
-    ...buildSceneArtwork(frame, { viewport, isLeftHanded: false, isProjectorMode: true }),
+    ...buildSceneArtwork(frame, { viewport, isLeftHanded: false, isProjectorMode: false }),
   ];
   return rasterizeArtwork(artwork, POSTER_SIZE, PIXEL_RATIO);
 }

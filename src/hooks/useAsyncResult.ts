@@ -15,12 +15,12 @@ export function useAsyncResult<Value>(load: () => Promise<Value>): AsyncResult<V
   useEffect(() => {
     if (result !== PENDING) return undefined;
     let isCurrent = true;
-    const settle = (outcome: AsyncResult<Value>) => {
+    const storeResult = (outcome: AsyncResult<Value>) => {
       if (isCurrent) setSettled({ load, result: outcome });
     };
     load().then(
-      (value) => settle({ status: 'fulfilled', value }),
-      () => settle({ status: 'rejected', retry: () => setSettled(undefined) }),
+      (value) => storeResult({ status: 'fulfilled', value }),
+      () => storeResult({ status: 'rejected', retry: () => setSettled(undefined) }),
     );
     return () => {
       isCurrent = false;

@@ -25,6 +25,8 @@ export interface ConstructionState {
   readonly isInstrumentFaded: boolean;
   readonly sendToolEvent: (event: ToolEvent) => void;
   readonly editDiagram: (action: DiagramAction) => void;
+  /** Also puts the instruments and the zoom back, ready for the next demonstration. */
+  readonly resetDiagram: () => void;
   readonly checkAnswer: (question: Question) => void;
   /** Shows the current hint, or the next one if it is already showing. */
   readonly showHint: (question: Question) => void;
@@ -93,9 +95,15 @@ export function createConstructionStore(
         if (!elements || elements === toolState.elements) return;
         const { state } = reduceToolEvent(toolState, { type: 'setElements', elements });
         set({ toolState: state, result: null, ...getResumedFeedback() });
-        if (action.type === 'reset') set({ banner: null, hintIndex: 0 });
+
         const lastElement = elements.at(-1);
         if (action.type === 'add' && lastElement) onElementAdded(lastElement);
+      },
+
+      resetDiagram() {
+        get().editDiagram({ type: 'reset' });
+        get().sendToolEvent({ type: 'restoreDefaults' });
+        set({ result: null, banner: null, hintIndex: 0 });
       },
 
       checkAnswer(question) {

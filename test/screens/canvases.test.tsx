@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCanvasDiagram, toStoredValues } from '../support/diagrams';
-import { pressButton, renderApp, submitText } from '../support/renderApp';
+import { advanceTime, pressButton, renderApp, submitText } from '../support/renderApp';
 import { buildManyCanvases } from '../support/sampleData';
 
 const CANVAS = buildCanvasDiagram('Lesson');
@@ -36,6 +36,15 @@ test('Duplicate adds a copy to the list', async () => {
   await pressButton('Options for Lesson');
   await pressButton('Duplicate');
   expect(screen.getByLabelText(/^Lesson copy, Edited today, \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+test('a double tap on New canvas creates one canvas', async () => {
+  const { storage } = await renderApp('/canvases', toStoredValues(CANVAS));
+  const button = screen.getByRole('button', { name: 'New canvas' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTime();
+  expect(JSON.parse(storage.values.get('canvasIndex')).canvases).toHaveLength(2);
 });
 
 describe('with 200 canvases', () => {

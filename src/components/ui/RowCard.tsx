@@ -47,7 +47,7 @@ export function RowCard({
           {tile}
         </View>
         <View style={[styles.text, isStacked && styles.stackedText]}>
-          <AppText size={isStacked ? 'headline' : 'body'} weight="medium" numberOfLines={3}>
+          <AppText size={isStacked ? 'headline' : 'body'} weight="medium">
             {title}
           </AppText>
           {children}

@@ -68,7 +68,7 @@ export function intersectExtendedCurves(a: Curve, b: Curve): Point[] {
 }
 
 /** Tests whether `point`, which lies on the curve's whole line or circle, is on its drawn part. */
-export function isWithinExtent(curve: Curve, point: Point): boolean {
+function isWithinExtent(curve: Curve, point: Point): boolean {
   if (curve.type === 'circle') return true;
   if (curve.type === 'arc') return isDirectionOnArc(curve, getDirectionDeg(curve.center, point));
   const parameter = getLineParameter(curve, point);

@@ -25,7 +25,8 @@ export function createReplayScript(
   return {
     given: getGivenElements(elements),
     steps: getUserElements(elements).map((element) => ({
-      caption: describeElement(element),
+      // A caption is markup, so it leaves out the label that the user typed.
+      caption: describeElement({ ...element, label: undefined }),
       operations: [toOperation(element)],
     })),
   };

@@ -22,7 +22,7 @@ interface Clip {
   readonly getFrame: (progress: number) => Frame;
 }
 
-export interface TimedStep extends ScriptStep {
+interface TimedStep extends ScriptStep {
   readonly startMs: number;
   /** When the step's last operation is done. A pause for reading follows it. */
   readonly settledMs: number;

@@ -58,7 +58,9 @@ function pressPointer(state: ToolState, { pointerId, position }: PointerInput): 
   if (interaction.type === 'idle') {
     return applyInteraction(state, { type: 'pressing', pointer, snapshot: state });
   }
-  if (interaction.type !== 'pressing') return state;
+  // A first finger that has only wandered over empty paper can still become half of a pinch.
+  if ('pointers' in interaction || (interaction.type === 'dragging' && interaction.dragName))
+    return state;
   const { snapshot } = interaction;
   const firstPointer = { ...interaction.pointer, origin: interaction.pointer.position };
   return {
@@ -71,14 +73,17 @@ function movePointer(state: ToolState, { pointerId, position }: PointerInput): T
   const { interaction } = state;
   if (interaction.type === 'idle') return state;
 
-  const update = (pointer: Pointer) =>
+  const updatePointer = (pointer: Pointer) =>
     pointer.id === pointerId ? { ...pointer, position } : pointer;
   if ('pointers' in interaction) {
     const [first, second] = interaction.pointers;
-    return applyInteraction(state, { ...interaction, pointers: [update(first), update(second)] });
+    return applyInteraction(state, {
+      ...interaction,
+      pointers: [updatePointer(first), updatePointer(second)],
+    });
   }
 
-  const pointer = update(interaction.pointer);
+  const pointer = updatePointer(interaction.pointer);
   if (interaction.type === 'pressing' && getDistance(pointer.origin, position) >= TAP_SLOP_PT) {
     const { snapshot } = interaction;
     const dragName = TOOLS[state.tool].findDrag(snapshot, pointer.origin);

@@ -23,6 +23,7 @@ const DEFAULT_MARK_ANGLE_DEG = 90;
 export type ToolEvent =
   | PointerInput
   | ToolCommand
+  | { readonly type: 'restoreDefaults' }
   | { readonly type: 'resize'; readonly size: Size }
   | { readonly type: 'setElements'; readonly elements: ElementList };
 
@@ -78,5 +79,8 @@ export function reduceToolEvent(state: ToolState, event: ToolEvent): ToolResult 
   if (event.type === 'resize') return resizeViewport(state, event.size);
   if (event.type === 'setElements') return { state: replaceElements(state, event.elements) };
   if (isGestureActive(state)) return { state };
+  if (event.type === 'restoreDefaults') {
+    return resizeViewport(createToolState(state.elements, DEFAULT_POSES, state), state.viewport);
+  }
   return finishGesture(reduceCommand(getIdleState(state), event));
 }

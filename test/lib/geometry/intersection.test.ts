@@ -1,5 +1,5 @@
 import { intersectCurves } from '../../../src/lib/geometry/intersection';
-import { approximately } from '../../support/approximately';
+import { allowRounding } from '../../support/allowRounding';
 import { shape } from '../../support/shapes';
 
 const { arc, circle, segment } = shape;
@@ -38,5 +38,5 @@ test.each([
   ['an arc that ends on a segment', arc(0, 0, 5, 270, 360), segment(0, 0, 9, 0), [[5, 0]]],
   ['arcs drawn on one side only', arc(0, 0, 5, 0, 90), arc(8, 0, 5, 90, 180), [[4, 3]]],
 ])('intersects %s', (_, a, b, expected) => {
-  expect(intersectCurves(a, b).map(({ x, y }) => [x, y])).toEqual(approximately(expected));
+  expect(intersectCurves(a, b).map(({ x, y }) => [x, y])).toEqual(allowRounding(expected));
 });

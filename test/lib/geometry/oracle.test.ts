@@ -5,7 +5,7 @@ import { toRadians } from '../../../src/lib/geometry/angle';
 import { intersectCurves } from '../../../src/lib/geometry/intersection';
 import { getDistanceToShape, isNearShape } from '../../../src/lib/geometry/projection';
 import { isCurve } from '../../../src/lib/geometry/shape';
-import { approximately } from '../../support/approximately';
+import { allowRounding } from '../../support/allowRounding';
 import { createRandomShapes } from '../../support/random';
 
 const RUN_OPTIONS = { seed: 20270109, numRuns: 2000 };
@@ -38,7 +38,7 @@ test('finds the same crossings as flatten-js', () => {
   fc.assert(
     fc.property(curveArbitrary, curveArbitrary, (a, b) => {
       const expected = sortCoordinates(toOracleCurve(a).intersect(toOracleCurve(b)));
-      expect(sortCoordinates(intersectCurves(a, b))).toEqual(approximately(expected, 4));
+      expect(sortCoordinates(intersectCurves(a, b))).toEqual(allowRounding(expected, 4));
     }),
     RUN_OPTIONS,
   );

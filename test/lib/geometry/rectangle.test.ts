@@ -4,12 +4,12 @@ import {
   overlapsShape,
   PLANE_BOUNDS,
 } from '../../../src/lib/geometry/rectangle';
-import { approximately } from '../../support/approximately';
+import { allowRounding } from '../../support/allowRounding';
 import { shape } from '../../support/shapes';
 
 test('clips a segment at both sides of the plane', () => {
   expect(clipSegment(PLANE_BOUNDS, shape.segment(-100, 50, 1100, 50))).toEqual(
-    approximately(shape.segment(0, 50, 1000, 50)),
+    allowRounding(shape.segment(0, 50, 1000, 50)),
   );
 });
 
@@ -27,6 +27,6 @@ test('a circle that cuts only the corners overlaps the plane', () => {
 
 test('the bounds of an arc include its bulge and not its centre', () => {
   expect(getBoundsOnPlane([shape.arc(100, 200, 100, -60, 60)])).toMatchObject(
-    approximately({ left: 150, right: 200 }),
+    allowRounding({ left: 150, right: 200 }),
   );
 });

@@ -6,7 +6,7 @@ import {
   sampleTimelineWithoutMotion,
 } from '../../../src/lib/playback/timeline';
 import { getDemonstration } from '../../../src/lib/solutions/getDemonstration';
-import { approximately } from '../../support/approximately';
+import { allowRounding } from '../../support/allowRounding';
 import { buildSolvedDiagram, getQuestion } from '../../support/diagrams';
 
 const { timeline } = getDemonstration(getQuestion(1));
@@ -30,5 +30,5 @@ test('without motion, a step shows its result from its start', () => {
 test('a replay ends with the shapes of the diagram', () => {
   const { elements } = buildSolvedDiagram(26);
   const { finalFrame } = createTimeline(createReplayScript(elements, ({ type }) => type));
-  expect(getShapes(finalFrame.elements)).toEqual(approximately(getShapes(elements)));
+  expect(getShapes(finalFrame.elements)).toEqual(allowRounding(getShapes(elements)));
 });

@@ -3,7 +3,7 @@ import { getMidpoint, getPolarPoint } from '../../../src/lib/geometry/point';
 import { getDistanceToShape } from '../../../src/lib/geometry/projection';
 import { getCompassLayout, getPencilTip } from '../../../src/lib/instruments/compassLayout';
 import { questions } from '../../../src/lib/questions/questionBank';
-import { approximately } from '../../support/approximately';
+import { allowRounding } from '../../support/allowRounding';
 import { shape } from '../../support/shapes';
 import { A, B, ToolDriver } from '../../support/ToolDriver';
 
@@ -39,7 +39,7 @@ describe('needle', () => {
     const driver = createDriver({ radius: 300 });
     const { needleJoint, hinge } = getCompassLayout(driver.poses.compass, driver.state.viewport);
     driver.dragBy(getMidpoint(needleJoint, hinge), { x: 0, y: 100 });
-    expect(driver.poses.compass.position).toEqual(approximately({ x: 300, y: 475 }));
+    expect(driver.poses.compass.position).toEqual(allowRounding({ x: 300, y: 475 }));
   });
 
   test('keeps the radius to the last digit when moved', () => {
@@ -103,7 +103,7 @@ describe('pencil leg', () => {
     const driver = createDriver();
     driver.tap({ x: 500, y: 375 });
     expect(driver.poses.compass).toMatchObject(
-      approximately({ position: A, radius: 120, rotationDeg: 0 }),
+      allowRounding({ position: A, radius: 120, rotationDeg: 0 }),
     );
   });
 });
@@ -115,7 +115,7 @@ describe('sweep', () => {
   ])('by %i° draws from %i° to %i°', (sweepDeg, startDeg, endDeg) => {
     const driver = createDriver();
     driver.sweep(sweepDeg);
-    expect(driver.shapes).toEqual(approximately([shape.arc(300, 375, 120, startDeg, endDeg)]));
+    expect(driver.shapes).toEqual(allowRounding([shape.arc(300, 375, 120, startDeg, endDeg)]));
   });
 
   test('past 360° draws one circle', () => {

@@ -1,6 +1,6 @@
 import { getHandles } from '../../../src/lib/tools/getHandles';
 import { getSelectedElement } from '../../../src/lib/tools/selectTool';
-import { approximately } from '../../support/approximately';
+import { allowRounding } from '../../support/allowRounding';
 import { shape } from '../../support/shapes';
 import { A, ToolDriver } from '../../support/ToolDriver';
 
@@ -10,7 +10,7 @@ describe('Point', () => {
   test('places a free point where the finger lifts', () => {
     const driver = new ToolDriver({ tool: 'point' });
     driver.drag({ x: 100, y: 100 }, { x: 203, y: 151 });
-    expect(driver.shapes).toEqual(approximately([shape.point(203, 151)]));
+    expect(driver.shapes).toEqual(allowRounding([shape.point(203, 151)]));
   });
 
   test('places the point on a crossing in range', () => {
@@ -73,7 +73,7 @@ describe('Move/Select', () => {
     driver.tap({ x: 500, y: 200 });
     driver.drag({ x: 500, y: 200 }, { x: 600, y: 250 });
     expect([driver.shapes, driver.diagram.undoStack.length]).toEqual(
-      approximately([[shape.segment(600, 150, 600, 550)], 2]),
+      allowRounding([[shape.segment(600, 150, 600, 550)], 2]),
     );
   });
 
@@ -95,14 +95,14 @@ describe('Move/Select', () => {
   test('turns the compass without drawing', () => {
     const driver = new ToolDriver({ tool: 'select', poses: { compass: { position: A } } });
     driver.sweep(50);
-    expect([driver.poses.compass.rotationDeg, driver.shapes]).toEqual(approximately([50, []]));
+    expect([driver.poses.compass.rotationDeg, driver.shapes]).toEqual(allowRounding([50, []]));
   });
 
   test('moves the ruler by its edge without drawing', () => {
     const driver = new ToolDriver({ tool: 'ruler' });
     driver.selectTool('select');
     driver.drag({ x: 400, y: 560 }, { x: 450, y: 560 });
-    expect([driver.poses.ruler.position.x, driver.shapes]).toEqual(approximately([550, []]));
+    expect([driver.poses.ruler.position.x, driver.shapes]).toEqual(allowRounding([550, []]));
   });
 
   test('can put the instrument away', () => {

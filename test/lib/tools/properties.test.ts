@@ -59,9 +59,9 @@ function forAllTouchSequences(tool, checkStep, checkEnd = () => {}) {
   fc.assert(property, { seed: SEED, numRuns: 80 });
 }
 
-function collectNumbers(value) {
-  if (typeof value === 'number') return [value];
-  return typeof value === 'object' && value ? Object.values(value).flatMap(collectNumbers) : [];
+function hasOnlyFiniteNumbers(value) {
+  if (typeof value === 'number') return Number.isFinite(value);
+  return typeof value !== 'object' || Object.values(value ?? {}).every(hasOnlyFiniteNumbers);
 }
 
 describe.each(TOOL_NAMES)('random multi-finger input to %s', (tool) => {
@@ -73,7 +73,7 @@ describe.each(TOOL_NAMES)('random multi-finger input to %s', (tool) => {
         buildDraftArtwork(state),
         magnifiedPoint && buildMagnifierArtwork(state, magnifiedPoint),
       ];
-      expect(collectNumbers([state, artwork]).every(Number.isFinite)).toBe(true);
+      expect(hasOnlyFiniteNumbers([state, artwork])).toBe(true);
     });
   });
 

@@ -1,7 +1,7 @@
 import { getDirectionDeg, getPolarPoint } from '../../../src/lib/geometry/point';
 import { isOnPlane } from '../../../src/lib/geometry/rectangle';
 import { getAngleReading } from '../../../src/lib/instruments/protractorReading';
-import { approximately } from '../../support/approximately';
+import { allowRounding } from '../../support/allowRounding';
 import { shape } from '../../support/shapes';
 import { ToolDriver } from '../../support/ToolDriver';
 
@@ -57,7 +57,7 @@ describe('placing', () => {
   test('a twist turns it about the vertex', () => {
     const driver = createDriver(VERTEX);
     driver.twist(driver.toScreen({ x: 360, y: 250 }), 20);
-    expect(driver.poses.protractor).toEqual(approximately({ position: VERTEX, rotationDeg: 20 }));
+    expect(driver.poses.protractor).toEqual(allowRounding({ position: VERTEX, rotationDeg: 20 }));
   });
 
   test('Flip turns it by 180°', () => {
@@ -85,13 +85,13 @@ describe('marking', () => {
   test('a tap on the scale places a point at the whole degree', () => {
     const driver = createDriver(P);
     driver.tap(getPolarPoint(P, SCALE_RADIUS, -30.3));
-    expect(getMarkDirections(driver)).toEqual(approximately([330]));
+    expect(getMarkDirections(driver)).toEqual(allowRounding([330]));
   });
 
   test('a slide along the scale places one point where it ends', () => {
     const driver = createDriver(P);
     driver.drag(getPolarPoint(P, SCALE_RADIUS, -80), getPolarPoint(P, SCALE_RADIUS, -44.8));
-    expect(getMarkDirections(driver)).toEqual(approximately([315]));
+    expect(getMarkDirections(driver)).toEqual(allowRounding([315]));
   });
 
   test('a press on the scale shows the magnifier', () => {
@@ -107,7 +107,7 @@ describe('marking', () => {
     const driver = createDriver(vertex);
     driver.send({ type: 'setMarkAngle', degrees: 50 });
     driver.send({ type: 'addAngleMark' });
-    expect(getMarkDirections(driver)).toEqual(approximately([expectedDeg]));
+    expect(getMarkDirections(driver)).toEqual(allowRounding([expectedDeg]));
   });
 
   test('a mark off the plane goes on the same ray inside it', () => {
@@ -115,7 +115,7 @@ describe('marking', () => {
     driver.send({ type: 'setMarkAngle', degrees: 45 });
     driver.send({ type: 'addAngleMark' });
     expect([getMarkDirections(driver), isOnPlane(driver.shapes[0].position)]).toEqual(
-      approximately([[45], true]),
+      allowRounding([[45], true]),
     );
   });
 });

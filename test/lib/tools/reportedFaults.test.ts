@@ -2,7 +2,7 @@ import { addPoints, getPolarPoint } from '../../../src/lib/geometry/point';
 import { getDistanceToLine } from '../../../src/lib/geometry/projection';
 import { createPointShape, getSegmentDirectionDeg } from '../../../src/lib/geometry/shape';
 import { getRulerEdge } from '../../../src/lib/instruments/rulerLayout';
-import { approximately } from '../../support/approximately';
+import { allowRounding } from '../../support/allowRounding';
 import { shape } from '../../support/shapes';
 import { A, B, PHONE_AREA, ToolDriver } from '../../support/ToolDriver';
 import { createOffsetPath } from '../../support/touchPaths';
@@ -18,7 +18,7 @@ function createCompassDriver(rotationDeg = 0) {
 test('sweeping from 350° to 20° and back to 340° draws one arc of 40°', () => {
   const driver = createCompassDriver(350);
   driver.sweep(30, -40);
-  expect(driver.shapes).toEqual(approximately([shape.arc(400, 600, 100, 340, 380)]));
+  expect(driver.shapes).toEqual(allowRounding([shape.arc(400, 600, 100, 340, 380)]));
 });
 
 describe.each([5, 900])('at radius %i on a 320 × 568 phone', (radius) => {
@@ -69,7 +69,7 @@ test('A stays on the edge when the attached ruler turns by 70°', () => {
   driver.rotateHandle('ruler-rotation-handle', A, 70);
   const { ruler } = driver.poses;
   expect([ruler.rotationDeg, getDistanceToLine(getRulerEdge(ruler), A)]).toEqual(
-    approximately([70, 0]),
+    allowRounding([70, 0]),
   );
 });
 
@@ -78,7 +78,7 @@ test('a point is not pulled to where the ruler was', () => {
   driver.drag({ x: 200, y: 560 }, { x: 300, y: 560 });
   driver.selectTool('point');
   driver.tap({ x: 600, y: 555 });
-  expect(driver.shapes[1]).toEqual(approximately(shape.point(600, 555)));
+  expect(driver.shapes[1]).toEqual(allowRounding(shape.point(600, 555)));
 });
 
 test('after a zoom and ten rotations of the device, a tap hits A and nothing has moved', () => {
@@ -103,7 +103,7 @@ test('a cancelled sweep leaves no trace in the next one', () => {
   driver.sendPointer('pointerCancel', A);
   driver.sendPointer('pointerCancel', A);
   driver.sweep(30);
-  expect(driver.shapes).toEqual(approximately([shape.arc(400, 600, 100, 0, 30)]));
+  expect(driver.shapes).toEqual(allowRounding([shape.arc(400, 600, 100, 0, 30)]));
 });
 
 test('a sweep continues when another finger chooses the Eraser and taps an element', () => {
@@ -117,12 +117,12 @@ test('a sweep continues when another finger chooses the Eraser and taps an eleme
   driver.sendPointer('pointerUp', driver.toScreen({ x: 800, y: 100 }), 1);
   release();
   expect(driver.shapes).toEqual(
-    approximately([shape.point(800, 100), shape.arc(400, 600, 100, 0, 30)]),
+    allowRounding([shape.point(800, 100), shape.arc(400, 600, 100, 0, 30)]),
   );
 });
 
 test('the compass does not jump when the needle is grabbed 20 pt off its tip', () => {
   const driver = createCompassDriver();
   driver.dragBy(addPoints(driver.toScreen(FREE_CENTER), { x: -20, y: 0 }), { x: 30, y: 0 });
-  expect(driver.poses.compass.position).toEqual(approximately({ x: 430, y: 600 }));
+  expect(driver.poses.compass.position).toEqual(allowRounding({ x: 430, y: 600 }));
 });

@@ -1,7 +1,7 @@
 import { getPolarPoint } from '../../../src/lib/geometry/point';
 import { getDistanceToLine } from '../../../src/lib/geometry/projection';
 import { getRulerEdge, getRulerPencilPose } from '../../../src/lib/instruments/rulerLayout';
-import { approximately } from '../../support/approximately';
+import { allowRounding } from '../../support/allowRounding';
 import { shape } from '../../support/shapes';
 import { A, B, ToolDriver } from '../../support/ToolDriver';
 import { createArcPath } from '../../support/touchPaths';
@@ -23,7 +23,7 @@ describe('dragging the body', () => {
     const driver = createDriver();
     driver.dragBy(driver.getRulerBodyCenter(), { x: 30, y: -60 });
     expect([driver.poses.ruler.position, driver.shapes]).toEqual(
-      approximately([{ x: 530, y: 500 }, []]),
+      allowRounding([{ x: 530, y: 500 }, []]),
     );
   });
 
@@ -37,14 +37,14 @@ describe('dragging the body', () => {
     const driver = createDriver([], { position: { x: 500, y: 375 } });
     driver.dragBy(driver.getRulerBodyCenter(), { x: -300, y: 25 });
     expect([driver.poses.ruler.position, driver.state.rulerAnchors]).toEqual(
-      approximately([{ x: 200, y: 375 }, [A, B]]),
+      allowRounding([{ x: 200, y: 375 }, [A, B]]),
     );
   });
 
   test('along the edge snaps the zero mark to the attached point', () => {
     const driver = createDriver([], { position: { x: 500, y: 375 } });
     driver.dragBy(driver.getRulerBodyCenter(), { x: 185, y: 0 });
-    expect(getRulerEdge(driver.poses.ruler).start).toEqual(approximately(A));
+    expect(getRulerEdge(driver.poses.ruler).start).toEqual(allowRounding(A));
   });
 
   test('more than 12 pt sideways releases the point', () => {
@@ -65,7 +65,7 @@ describe('turning', () => {
     const driver = createDriver();
     driver.rotateHandle('ruler-rotation-handle', { x: 500, y: 560 }, 17);
     expect(driver.poses.ruler).toMatchObject(
-      approximately({ position: { x: 500, y: 560 }, rotationDeg: 17 }),
+      allowRounding({ position: { x: 500, y: 560 }, rotationDeg: 17 }),
     );
   });
 
@@ -73,7 +73,7 @@ describe('turning', () => {
     const driver = createAttachedDriver([shape.point(C.x, C.y)]);
     driver.rotateHandle('ruler-rotation-handle', A, -72);
     expect([driver.poses.ruler.rotationDeg, driver.state.rulerAnchors]).toEqual(
-      approximately([315, [A, C]]),
+      allowRounding([315, [A, C]]),
     );
   });
 
@@ -96,7 +96,7 @@ describe('turning', () => {
     expect([
       driver.poses.ruler.rotationDeg,
       getDistanceToLine(getRulerEdge(driver.poses.ruler), A),
-    ]).toEqual(approximately([70, 0]));
+    ]).toEqual(allowRounding([70, 0]));
   });
 
   test('Flip keeps the edge where it is', () => {
@@ -132,20 +132,20 @@ describe('drawing', () => {
   test('follows the edge with a rounded length, wherever the finger strays', () => {
     const driver = createDriver();
     driver.drag({ x: 400, y: 520 }, { x: 653, y: 460 });
-    expect(driver.shapes).toEqual(approximately([shape.segment(400, 560, 650, 560)]));
+    expect(driver.shapes).toEqual(allowRounding([shape.segment(400, 560, 650, 560)]));
   });
 
   test('with the pencil starts at its tip', () => {
     const driver = createDriver([], { position: { x: 500, y: 375 } });
     const pencil = getRulerPencilPose(driver.poses.ruler, driver.state, driver.toScreen(A));
     driver.dragBy(getPolarPoint(pencil.position, 50, pencil.rotationDeg), { x: 200, y: 0 });
-    expect(driver.shapes).toEqual(approximately([shape.segment(300, 375, 500, 375)]));
+    expect(driver.shapes).toEqual(allowRounding([shape.segment(300, 375, 500, 375)]));
   });
 
   test('stops at the end of the ruler', () => {
     const driver = createDriver();
     driver.drag({ x: 400, y: 550 }, { x: 990, y: 550 });
-    expect(driver.shapes[0].end).toEqual(approximately({ x: 900, y: 560 }));
+    expect(driver.shapes[0].end).toEqual(allowRounding({ x: 900, y: 560 }));
   });
 
   test('snaps an end to a point beside a free edge', () => {
@@ -163,13 +163,13 @@ describe('drawing', () => {
   test('never leaves an aligned edge', () => {
     const driver = createDriver([shape.point(800, 365)], { position: { x: 500, y: 375 } });
     driver.drag(A, { x: 800, y: 370 });
-    expect(driver.shapes[1]).toEqual(approximately(shape.segment(300, 375, 800, 375)));
+    expect(driver.shapes[1]).toEqual(allowRounding(shape.segment(300, 375, 800, 375)));
   });
 
   test('stops exactly on a line that it almost reaches', () => {
     const driver = createDriver([shape.segment(653, 420, 653, 700)]);
     driver.drag({ x: 400, y: 550 }, { x: 642, y: 550 });
-    expect(driver.shapes[1].end).toEqual(approximately({ x: 653, y: 560 }));
+    expect(driver.shapes[1].end).toEqual(allowRounding({ x: 653, y: 560 }));
   });
 
   test('discards a stroke of zero length', () => {

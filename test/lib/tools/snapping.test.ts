@@ -1,7 +1,7 @@
 import { createFittedViewport } from '../../../src/lib/geometry/viewport';
 import { roundFreeLength } from '../../../src/lib/snapping/snapDistances';
 import { findSnapPoint, snapPosition } from '../../../src/lib/snapping/snapPoints';
-import { approximately } from '../../support/approximately';
+import { allowRounding } from '../../support/allowRounding';
 import { buildQuestionDiagram } from '../../support/diagrams';
 import { shape } from '../../support/shapes';
 
@@ -27,7 +27,7 @@ test('snaps to the crossing of two arcs', () => {
 
 test('the nearer of a point and a crossing wins', () => {
   expect(findSnap([shape.segment(500, 0, 500, 700), shape.point(520, 360)], 505, 372)).toEqual(
-    approximately({ x: 500, y: 375 }),
+    allowRounding({ x: 500, y: 375 }),
   );
 });
 

@@ -1,6 +1,6 @@
 import { containsPoint } from '../../../src/lib/geometry/rectangle';
 import { getVisiblePlaneBounds, getZoom } from '../../../src/lib/geometry/viewport';
-import { approximately } from '../../support/approximately';
+import { allowRounding } from '../../support/allowRounding';
 import { shape } from '../../support/shapes';
 import { A, B, ToolDriver } from '../../support/ToolDriver';
 
@@ -18,7 +18,7 @@ test('a pinch keeps the point between the fingers in position', () => {
   const driver = new ToolDriver();
   const expected = driver.toScreen(B);
   driver.pinch(B, 3);
-  expect(driver.toScreen(B)).toEqual(approximately(expected));
+  expect(driver.toScreen(B)).toEqual(allowRounding(expected));
 });
 
 test('a pinch with the Point tool places no point', () => {
@@ -32,7 +32,7 @@ test('dragging empty paper in Move/Select pans', () => {
   driver.pinch(B, 4);
   const expected = driver.toScreen({ x: 650, y: 330 });
   driver.drag({ x: 700, y: 300 }, { x: 650, y: 330 });
-  expect(driver.toScreen({ x: 700, y: 300 })).toEqual(approximately(expected));
+  expect(driver.toScreen({ x: 700, y: 300 })).toEqual(allowRounding(expected));
 });
 
 test('Fit restores the opening view', () => {
@@ -47,7 +47,7 @@ test('the snap distance keeps its screen size when zoomed', () => {
   const driver = new ToolDriver({ tool: 'point' });
   driver.pinch(A, 6);
   driver.tap({ x: 300, y: 365 });
-  expect(driver.shapes).toEqual(approximately([shape.point(300, 365)]));
+  expect(driver.shapes).toEqual(allowRounding([shape.point(300, 365)]));
 });
 
 test.each(['ruler', 'compass', 'protractor'])(
@@ -74,5 +74,14 @@ test.each(['ruler', 'protractor'])('the %s handle is mirrored for a left hand', 
   const [right, left] = [false, true].map((isLeftHanded) =>
     new ToolDriver({ tool, isLeftHanded }).getHandlePosition(`${tool}-rotation-handle`),
   );
-  expect(left).toEqual(approximately({ x: 390 - right.x, y: right.y }));
+  expect(left).toEqual(allowRounding({ x: 390 - right.x, y: right.y }));
+});
+
+test('a second finger starts a pinch after the first has wandered over empty paper', () => {
+  const driver = new ToolDriver();
+  driver.sendPointer('pointerDown', { x: 250, y: 100 });
+  driver.sendPointer('pointerMove', { x: 270, y: 100 });
+  driver.sendPointer('pointerDown', { x: 310, y: 100 }, 1);
+  driver.sendPointer('pointerUp', { x: 350, y: 100 }, 1);
+  expect(getZoom(driver.state.viewport)).toBeCloseTo(2);
 });

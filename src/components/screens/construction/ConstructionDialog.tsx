@@ -24,7 +24,7 @@ export function ConstructionDialog({
   onChange,
 }: ConstructionDialogProps) {
   const { t } = useTranslation();
-  const editDiagram = useConstruction((state) => state.editDiagram);
+  const resetDiagram = useConstruction((state) => state.resetDiagram);
   const handleClose = () => onChange(null);
 
   function openPlayer(player: 'replay' | 'solution') {
@@ -66,7 +66,7 @@ export function ConstructionDialog({
           <ConfirmForm
             message={t('construction.resetMessage')}
             confirmLabel={t('construction.reset')}
-            onConfirm={() => editDiagram({ type: 'reset' })}
+            onConfirm={resetDiagram}
             onClose={handleClose}
           />
         </Dialog>

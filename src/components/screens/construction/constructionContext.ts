@@ -6,7 +6,7 @@ import type { ConstructionState, ConstructionStore } from '../../../stores/const
 
 export const ConstructionContext = createContext<ConstructionStore | null>(null);
 
-export function useConstructionStore(): ConstructionStore {
+function useConstructionStore(): ConstructionStore {
   const store = use(ConstructionContext);
   if (!store) throw new Error('useConstructionStore requires a ConstructionContext provider');
   return store;

@@ -14,7 +14,7 @@ import { RowCard } from '../../ui/RowCard';
 import { TabScreen } from '../shared/TabScreen';
 
 function VideoRow({ video: { id, title, durationSec } }: { readonly video: Video }) {
-  const { isTablet } = useWindowClass();
+  const { isTablet, isNarrow } = useWindowClass();
   const duration = formatDuration(durationSec);
   return (
     <RowCard
@@ -24,7 +24,7 @@ function VideoRow({ video: { id, title, durationSec } }: { readonly video: Video
         <Image source={videoPosters[id]} style={isTablet ? styles.largePoster : styles.poster} />
       }
       isStacked={isTablet}
-      accessory={<Icon name="play-circle" size={36} color={colors.primary} />}
+      accessory={!isNarrow && <Icon name="play-circle" size={36} color={colors.primary} />}
       onPress={() => router.navigate(`/video/${id}`)}
     >
       <AppText size="caption" color={colors.textSecondary} isTabular>
