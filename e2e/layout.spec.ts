@@ -12,16 +12,18 @@ async function isOverlapping(first: Locator, second: Locator) {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
 
-/** Returns the labels of buttons that are under 44 pt or partly outside the window. */
-function findUnreachableButtons(page: Page) {
-  return page.getByRole('button').evaluateAll((buttons) =>
-    buttons
-      .filter((button) => {
-        const { left, top, right, bottom } = button.getBoundingClientRect();
-        const isClipped = left < 0 || top < 0 || right > innerWidth || bottom > innerHeight;
-        return isClipped || Math.min(button.offsetWidth, button.offsetHeight) < 44;
-      })
-      .map((button) => button.ariaLabel),
+/** Returns the labels of buttons that are under 44 pt or partly outside the safe area. */
+function findUnreachableButtons(page: Page, safeAreaInset = 0) {
+  return page.getByRole('button').evaluateAll(
+    (buttons, inset) =>
+      buttons
+        .filter((button) => {
+          const { left, top, right, bottom } = button.getBoundingClientRect();
+          const isClipped = Math.min(left, top, innerWidth - right, innerHeight - bottom) < inset;
+          return isClipped || Math.min(button.offsetWidth, button.offsetHeight) < 44;
+        })
+        .map((button) => button.ariaLabel),
+    safeAreaInset,
   );
 }
 
@@ -57,6 +59,20 @@ for (const viewport of WINDOW_SIZES) {
         expect(await app.getViewport()).toEqual(expectedViewport);
       }
     });
+  });
+}
+
+for (const viewport of WINDOW_SIZES.slice(1)) {
+  test(`controls stay inside the safe area at ${viewport.width} × ${viewport.height}`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await app.session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: { top: 14, bottom: 14, left: 14, right: 14 },
+    });
+    await app.openQuestion(1);
+    await expect.poll(() => findUnreachableButtons(page, 14)).toEqual([]);
   });
 }
 

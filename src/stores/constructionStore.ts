@@ -25,6 +25,8 @@ export interface ConstructionState {
   readonly isInstrumentFaded: boolean;
   readonly sendToolEvent: (event: ToolEvent) => void;
   readonly editDiagram: (action: DiagramAction) => void;
+  /** Adopts the diagram store's elements, which another screen may also have edited. */
+  readonly syncElements: () => void;
   /** Also puts the instruments and the zoom back, ready for the next demonstration. */
   readonly resetDiagram: () => void;
   readonly checkAnswer: (question: Question) => void;
@@ -91,13 +93,17 @@ export function createConstructionStore(
         }
 
         applyAction(id, action);
+        get().syncElements();
+        const lastElement = get().toolState.elements.at(-1);
+        if (action.type === 'add' && lastElement) onElementAdded(lastElement);
+      },
+
+      syncElements() {
+        const { toolState } = get();
         const elements = diagramStore.getState().diagrams[id]?.elements;
         if (!elements || elements === toolState.elements) return;
         const { state } = reduceToolEvent(toolState, { type: 'setElements', elements });
         set({ toolState: state, result: null, ...getResumedFeedback() });
-
-        const lastElement = elements.at(-1);
-        if (action.type === 'add' && lastElement) onElementAdded(lastElement);
       },
 
       resetDiagram() {

@@ -38,3 +38,7 @@ test('an iPad can use every orientation and split view', () => {
   expect(ios.infoPlist.UIRequiresFullScreen).toBe(false);
   expect(ios.infoPlist.UISupportedInterfaceOrientations).toHaveLength(4);
 });
+
+test('Android does not mirror the plane for right-to-left languages', () => {
+  expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
+});

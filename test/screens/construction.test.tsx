@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
 import * as elementArtwork from '../../src/lib/artwork/elementArtwork';
@@ -69,6 +70,15 @@ test('Help opens the worked solution of a question that has no video', async () 
   const { getPathname } = await renderQuestion({ number: 23 });
   await pressButton('Help');
   expect(getPathname()).toBe('/solution/q23');
+});
+
+test('a question shows the edits made in a second screen for it', async () => {
+  await renderQuestion();
+  act(() => router.push('/question/q1'));
+  await advanceTime();
+  await pressButton('Circle');
+  await pressButton('Back');
+  expect(getDrawnSummary()).toBe('1 circle');
 });
 
 describe('typing a radius', () => {

@@ -102,8 +102,9 @@ export class ToolDriver {
 
   getHandlePosition(handleId: HandleId): Point {
     const handle = getHandles(this.state).find(({ id }) => id === handleId);
-    if (!handle)
+    if (!handle) {
       throw new Error(`Handle "${handleId}" is not shown with the tool "${this.state.tool}"`);
+    }
     return handle.position;
   }
 

@@ -31,8 +31,9 @@ export function createRandomShapes(count: number, seed: number): Shape[] {
   return Array.from({ length: count }, (_, index) => {
     const startDeg = random(0, 360);
     if (index % 3 === 0) return createSegment(createPoint(), createPoint());
-    if (index % 3 === 1)
+    if (index % 3 === 1) {
       return createArc(createPoint(), random(40, 400), startDeg, startDeg + random(20, 200));
+    }
     return index % 2 === 0
       ? createCircle(createPoint(), random(20, 300))
       : createPointShape(createPoint());

@@ -1,7 +1,7 @@
 import type { Artwork } from './artwork';
 import { buildFeedbackArtwork } from './feedbackArtwork';
 import { buildInkArtwork } from './inkArtwork';
-import { buildLabels, getLabelOutline } from './labelArtwork';
+import { buildLabels } from './labelArtwork';
 import { colors } from '../../constants/theme';
 import type { ElementList } from '../diagram/diagram';
 import { getGivenElements, getShape, getShapes, getUserElements } from '../diagram/element';
@@ -38,12 +38,10 @@ export function buildElementArtwork(
   const { viewport } = display;
   const figure = buildFigureArtwork(elements, viewport, getInkScale(display));
   const labels = buildLabels(elements, display);
-  if (!result) return [...figure, ...labels];
-  const obstacles = [
-    ...getShapes(elements),
-    ...labels.map((label) => getLabelOutline(label, viewport)),
-  ];
-  return [...figure, ...buildFeedbackArtwork(result, obstacles, display), ...labels];
+  const labelNodes = labels.map(({ node }) => node);
+  if (!result) return [...figure, ...labelNodes];
+  const obstacles = [...getShapes(elements), ...labels.map(({ outline }) => outline)];
+  return [...figure, ...buildFeedbackArtwork(result, obstacles, display), ...labelNodes];
 }
 
 /** Draws the figure without labels, cropped to fill `size`. */

@@ -1,46 +1,70 @@
 import { createText, type TextNode } from './artwork';
-import { findClearPosition } from './findClearPosition';
+import { findClearPosition, findNearbyObstacles } from './findClearPosition';
 import { colors, typeScale } from '../../constants/theme';
+import { memoizeByIdentity, memoizeLatest } from '../collections/memoize';
 import type { ElementList } from '../diagram/diagram';
-import { getGivenElements, getShape, getShapes } from '../diagram/element';
-import { type Circle, createCircle } from '../geometry/shape';
-import { toPlanePoint, toScreenPoint, type Viewport } from '../geometry/viewport';
+import { type DiagramElement, getGivenElements, getShape, getShapes } from '../diagram/element';
+import { type Circle, createCircle, getDefiningPoints, type Shape } from '../geometry/shape';
+import { toScreenPoint, type Viewport } from '../geometry/viewport';
 import { type Display, getInkScale } from '../instruments/display';
 import { countCharacters } from '../text/userInput';
 
 const LABEL_DISTANCE_EM = 1.15;
 const EXTRA_CHARACTER_EM = 0.3;
+/** Bounds the work for each label. A fuller diagram has no clear positions left. */
+const MAX_AVOIDED_SHAPE_COUNT = 100;
 
-/** Returns the approximate outline of a label, in plane units. */
-export function getLabelOutline({ pose, style }: TextNode, viewport: Viewport): Circle {
-  return createCircle(toPlanePoint(viewport, pose.position), style.fontSize / 2 / viewport.scale);
+interface Label {
+  readonly node: TextNode;
+  /** The label's approximate extent, in plane units. */
+  readonly outline: Circle;
 }
 
+/** Returns a function that lays out the element's label again only when its surroundings change. */
+const getLabelBuilder = memoizeByIdentity((element: DiagramElement) => {
+  const { label: text = '', given } = element;
+  const [anchor] = getDefiningPoints(getShape(element));
+  const distanceEm = LABEL_DISTANCE_EM + (countCharacters(text) - 1) * EXTRA_CHARACTER_EM;
+  const fill = given ? colors.text : colors.primaryStrong;
+
+  const buildLabel = memoizeLatest(
+    (viewport: Viewport, fontSize: number, distance: number, ...obstacles: Shape[]): Label => {
+      const position = findClearPosition(anchor, distance, obstacles);
+      return {
+        node: createText(text, toScreenPoint(viewport, position), {
+          font: 'mediumItalic',
+          fontSize,
+          fill,
+        }),
+        outline: createCircle(position, fontSize / 2 / viewport.scale),
+      };
+    },
+  );
+
+  return (viewport: Viewport, fontSize: number, obstacles: readonly Shape[]) => {
+    const distance = (distanceEm * fontSize) / viewport.scale;
+    return buildLabel(
+      viewport,
+      fontSize,
+      distance,
+      ...findNearbyObstacles(anchor, distance, obstacles),
+    );
+  };
+});
+
 /** Names each labelled point. Given labels avoid only the given figure, so they never move. */
-export function buildLabels(elements: ElementList, display: Display): TextNode[] {
-  const { viewport } = display;
+export function buildLabels(elements: ElementList, display: Display): Label[] {
   const fontSize = typeScale.body.fontSize * getInkScale(display);
   const givenShapes = getGivenElements(elements).map(getShape);
-  const labels: TextNode[] = [];
+  const shapesToAvoid = getShapes(elements).slice(0, MAX_AVOIDED_SHAPE_COUNT);
 
-  for (const element of elements) {
-    const { label, given } = element;
-    const shape = getShape(element);
-    if (!label || shape.type !== 'point') continue;
-
-    const distanceEm = LABEL_DISTANCE_EM + (countCharacters(label) - 1) * EXTRA_CHARACTER_EM;
-    const position = findClearPosition(shape.position, (distanceEm * fontSize) / viewport.scale, [
-      ...(given ? givenShapes : getShapes(elements)),
-      ...labels.map((earlierLabel) => getLabelOutline(earlierLabel, viewport)),
-    ]);
-    const fill = given ? colors.text : colors.primaryStrong;
-    labels.push(
-      createText(label, toScreenPoint(viewport, position), {
-        font: 'mediumItalic',
-        fontSize,
-        fill,
-      }),
-    );
+  const labels: Label[] = [];
+  for (const element of elements.filter(({ label }) => label)) {
+    const obstacles = [
+      ...(element.given ? givenShapes : shapesToAvoid),
+      ...labels.map(({ outline }) => outline),
+    ];
+    labels.push(getLabelBuilder(element)(display.viewport, fontSize, obstacles));
   }
   return labels;
 }

@@ -41,8 +41,9 @@ const LENS_MARKINGS: Artwork = [
 export function getMagnifierCenter({ viewport, isLeftHanded }: Display, target: Point): Point {
   const bounds = insetRectangle(getScreenBounds(viewport), MAGNIFIER_RADIUS_PT);
   const { x, y } = toScreenPoint(viewport, target);
-  if (y - FINGER_CLEARANCE_PT >= bounds.top)
+  if (y - FINGER_CLEARANCE_PT >= bounds.top) {
     return clampPoint(bounds, { x, y: y - FINGER_CLEARANCE_PT });
+  }
   const offsetX = isLeftHanded ? FINGER_CLEARANCE_PT : -FINGER_CLEARANCE_PT;
   const awayFromHand = { x: x + offsetX, y: bounds.top };
   return containsPoint(bounds, awayFromHand) ? awayFromHand : { x: x - offsetX, y: bounds.top };

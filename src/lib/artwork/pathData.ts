@@ -75,8 +75,9 @@ export function buildOutline(...subpaths: string[]): string {
 /** Builds the screen path of a shape given in plane units. A point's round cap makes its dot. */
 export function buildShape(shape: Shape, viewport: Viewport): string {
   const origin = toScreenPoint(viewport, getDefiningPoints(shape)[0]);
-  if (shape.type === 'point')
+  if (shape.type === 'point') {
     return buildPolyline(origin, { ...origin, x: origin.x + DOT_LENGTH_PT });
+  }
   if (shape.type === 'segment') return buildPolyline(origin, toScreenPoint(viewport, shape.end));
   return buildArc(origin, shape.radius * viewport.scale, ...getAngleRange(shape));
 }

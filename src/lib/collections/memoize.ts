@@ -18,7 +18,10 @@ export function memoizeLatest<Args extends readonly unknown[], Result>(
 ): (...args: Args) => Result {
   let latest: { args: Args; result: Result } | undefined;
   return (...args) => {
-    if (!latest?.args.every((arg, index) => arg === args[index])) {
+    if (
+      latest?.args.length !== args.length ||
+      latest.args.some((arg, index) => arg !== args[index])
+    ) {
       latest = { args, result: compute(...args) };
     }
     return latest.result;

@@ -21,8 +21,8 @@ import {
 
 /** Two construction points define a line when they are at least this far apart. */
 const MIN_POINT_SEPARATION = 20;
-/** Bounds the pairs that one search intersects. Every pair is tried among up to 32 curves. */
-const MAX_PAIR_COUNT = 32 * 32;
+/** Bounds the pairs that one search intersects. Every pair is tried among up to 24 curves. */
+const MAX_PAIR_COUNT = 24 * 24;
 
 /** One user or given curve through a candidate. A lone given point has no curve. */
 export interface ConstructionPoint {

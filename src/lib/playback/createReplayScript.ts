@@ -10,8 +10,9 @@ import { getAngleRange } from '../geometry/shape';
 
 function toOperation(element: DiagramElement): Operation {
   const shape = getShape(element);
-  if (shape.type === 'point')
+  if (shape.type === 'point') {
     return { type: 'markPoint', position: shape.position, label: element.label };
+  }
   if (shape.type === 'segment') return { type: 'ruleLine', alignment: shape, segment: shape };
   const [fromDeg, toDeg] = getAngleRange(shape);
   return { type: 'drawArc', center: shape.center, radius: shape.radius, fromDeg, toDeg };

@@ -59,8 +59,9 @@ function pressPointer(state: ToolState, { pointerId, position }: PointerInput): 
     return applyInteraction(state, { type: 'pressing', pointer, snapshot: state });
   }
   // A first finger that has only wandered over empty paper can still become half of a pinch.
-  if ('pointers' in interaction || (interaction.type === 'dragging' && interaction.dragName))
+  if ('pointers' in interaction || (interaction.type === 'dragging' && interaction.dragName)) {
     return state;
+  }
   const { snapshot } = interaction;
   const firstPointer = { ...interaction.pointer, origin: interaction.pointer.position };
   return {

@@ -10,7 +10,7 @@ import {
   updatePose,
 } from './toolState';
 import type { ElementList } from '../diagram/diagram';
-import { getGivenElements, getShape } from '../diagram/element';
+import { getShape } from '../diagram/element';
 import type { Size } from '../geometry/rectangle';
 import { createFittedViewport } from '../geometry/viewport';
 import type { DisplayOptions } from '../instruments/display';
@@ -19,6 +19,7 @@ import { DEFAULT_POSES, type InstrumentPoses } from '../instruments/poses';
 import { isSnapPoint } from '../snapping/snapPoints';
 
 const DEFAULT_MARK_ANGLE_DEG = 90;
+const MAX_AVOIDED_ELEMENT_COUNT = 20;
 
 export type ToolEvent =
   | PointerInput
@@ -54,7 +55,7 @@ export function createToolState(
 /** Where the compass is clear of the figure depends on the area, so it waits for the first size. */
 function positionUnusedCompass(state: ToolState): ToolState {
   if (state.poses.compass !== DEFAULT_POSES.compass) return state;
-  const figure = getGivenElements(state.elements).map(getShape);
+  const figure = state.elements.slice(0, MAX_AVOIDED_ELEMENT_COUNT).map(getShape);
   return updatePose(state, 'compass', findClearCompassPose(figure, state));
 }
 

@@ -22,8 +22,9 @@ type TipId = CalloutId | 'compassTap' | 'protractorTap';
 export function findCompletedTip(previous: ToolState, result: ToolResult): TipId | undefined {
   const { state, completedGesture, edit } = result;
   const { tool } = state;
-  if (!completedGesture || tool === 'select' || tool === 'point' || tool === 'eraser')
+  if (!completedGesture || tool === 'select' || tool === 'point' || tool === 'eraser') {
     return undefined;
+  }
   if (completedGesture === 'twist') return tool === 'compass' ? undefined : `${tool}Rotate`;
   if (completedGesture === 'tap') {
     if (edit) return 'protractorMark';

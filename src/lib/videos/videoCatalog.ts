@@ -15,8 +15,9 @@ const videoSchema = z
   })
   .transform(({ questionId, ...video }) => {
     const question = findQuestion(questionId);
-    if (!question)
+    if (!question) {
       throw new Error(`Video "${video.id}" has the unknown questionId "${questionId}"`);
+    }
     return { ...video, question };
   });
 

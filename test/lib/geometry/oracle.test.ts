@@ -17,8 +17,9 @@ const curveArbitrary = fc
 const pointArbitrary = fc.record({ x: fc.nat(1000), y: fc.nat(750) });
 
 function toOracleCurve(curve) {
-  if (curve.type === 'segment')
+  if (curve.type === 'segment') {
     return Flatten.segment(curve.start.x, curve.start.y, curve.end.x, curve.end.y);
+  }
   const center = Flatten.point(curve.center.x, curve.center.y);
   if (curve.type === 'circle') return Flatten.circle(center, curve.radius);
   return Flatten.arc(

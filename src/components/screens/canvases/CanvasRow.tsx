@@ -8,7 +8,7 @@ import ReanimatedSwipeable, {
 
 import type { CanvasDialogRequest } from './CanvasDialog';
 import { SwipeActions } from './SwipeActions';
-import { radii, spacing, colors } from '../../../constants/theme';
+import { colors, radii, spacing } from '../../../constants/theme';
 import { useAsyncResult } from '../../../hooks/useAsyncResult';
 import { useDiagramStore } from '../../../hooks/useStores';
 import { useWindowClass } from '../../../hooks/useWindowClass';

@@ -48,7 +48,12 @@ function Construction({ diagram }: { readonly diagram: Diagram }) {
   const Layout = LAYOUTS[useLayoutMode()];
 
   const closeDiagram = useDiagramStore((state) => state.closeDiagram);
-  useFocusEffect(useCallback(() => () => closeDiagram(diagram.id), [closeDiagram, diagram.id]));
+  useFocusEffect(
+    useCallback(() => {
+      store.getState().syncElements();
+      return () => closeDiagram(diagram.id);
+    }, [store, closeDiagram, diagram.id]),
+  );
 
   function openDialog(type: ConstructionDialogType) {
     if (!isGestureActive(store.getState().toolState)) setDialogType(type);

@@ -25,8 +25,9 @@ export function DiagramLoader({ diagramId, children }: DiagramLoaderProps) {
   }, [diagramId, openQuestion, openCanvas]);
   const result = useAsyncResult(openDiagram);
 
-  if (result.status === 'fulfilled')
+  if (result.status === 'fulfilled') {
     return result.value ? children(result.value) : <NotFoundScreen />;
+  }
   return (
     <StackScreen>
       {result.status === 'pending' ? <Spinner /> : <ReadFailure onRetry={result.retry} />}

@@ -74,8 +74,9 @@ export function diagnoseSeparateArcs(evidence: Evidence, figure: Shape): Diagnos
     (pair) => hasSymmetricCenters(pair, figure) || crossesOnFigure(pair, figure),
   );
   const [latestPair] = pairs;
-  if (!latestPair || pairs.some(([a, b]) => intersectCurves(a, b).some(isOnPlane)))
+  if (!latestPair || pairs.some(([a, b]) => intersectCurves(a, b).some(isOnPlane))) {
     return undefined;
+  }
 
   const [a, b] = latestPair;
   if (a.radius + b.radius < getDistance(a.center, b.center)) return { kind: 'radiusTooSmall' };

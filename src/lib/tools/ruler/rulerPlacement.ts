@@ -126,8 +126,9 @@ export function moveRuler(state: ToolState, gesture: OneFingerGesture): ToolStat
   const offset = getDragOffset(gesture);
   const { x: along, y: sideways } = toLocalPoint(ruler, addPoints(ruler.position, offset));
   const isSliding = anchors.length > 0 && Math.abs(sideways) <= getSnapDistance(state.viewport);
-  if (!isSliding)
+  if (!isSliding) {
     return snapZeroMark(applyPlacement(state, translateAndAttach(state, ruler, offset)));
+  }
 
   const target = fromLocalPoint(ruler, { x: along, y: 0 });
   const pose = { ...ruler, position: clampAlongPath(PLANE_BOUNDS, ruler.position, target) };

@@ -8,8 +8,9 @@ import type { PointerInput } from '../../../../lib/tools/pointerEvents';
  */
 export function createSurfaceGesture(sendInput: (input: PointerInput) => void) {
   const createHandler = (type: PointerInput['type']) => (event: GestureTouchEvent) => {
-    for (const { id, x, y } of event.changedTouches)
+    for (const { id, x, y } of event.changedTouches) {
       sendInput({ type, pointerId: id, position: { x, y } });
+    }
   };
   return Gesture.Pan()
     .withTestId('drawing-surface')

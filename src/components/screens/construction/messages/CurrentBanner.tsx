@@ -13,7 +13,8 @@ export function CurrentBanner({ question }: { readonly question: Question | unde
 
   if (banner === 'full') return <WarningBanner message={t('construction.full')} />;
   if (banner === 'hint' && question) return <HintBanner question={question} />;
-  if (banner === 'result' && question && result)
+  if (banner === 'result' && question && result) {
     return <ResultBanner question={question} result={result} />;
+  }
   return null;
 }
