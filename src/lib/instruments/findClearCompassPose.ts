@@ -29,6 +29,7 @@ function getOutline(pose: CompassPose, viewport: Viewport): Point[] {
   return [
     needleTip,
     getMidpoint(needleJoint, hinge),
+    getMidpoint(needleJoint, layout.pencilJoint),
     hinge,
     start,
     end,

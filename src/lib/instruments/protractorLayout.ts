@@ -17,7 +17,7 @@ const SCALE_HIT_SLOP_PT = 14;
 const HANDLE_OFFSET_PT = 16;
 
 // Measured from the top of the scale. The handle is at a corner, or else slides along the rim.
-const CORNER_OFFSET_DEG = 101;
+const CORNER_OFFSET_DEG = 104;
 const HANDLE_OFFSETS_DEG = [CORNER_OFFSET_DEG, 85, 70, 55, 40].flatMap((offset) => [
   offset,
   -offset,

@@ -73,7 +73,7 @@ export function HintBanner({ question }: { readonly question: Question }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  hint: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  hint: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, marginBottom: -spacing.sm },
   inlineHint: { flex: 1, paddingLeft: spacing.md },
   footer: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   title: { flexGrow: 1, paddingLeft: spacing.md },
