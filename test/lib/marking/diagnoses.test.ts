@@ -44,6 +44,12 @@ test('a wrong radius comes with the way to find it in that question', () => {
 test.each([
   ['an empty diagram', 1, []],
   ['a line drawn by eye', 1, [segment(500, 100, 500, 650)]],
+  ['crossings that are only near the line', 1, [circle(300, 375, 260), circle(700, 375, 262)]],
+  [
+    'a wrong chord whose arc passes close to the vertex',
+    11,
+    [circle(560, 520, 200), circle(756.96, 485.27, 195)],
+  ],
   ['a first arc only', 4, getSolutionShapes(4).slice(0, 1)],
   [
     'equal arcs from the tips of unequal arms',

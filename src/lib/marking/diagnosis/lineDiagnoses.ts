@@ -1,5 +1,7 @@
-import { getAngleDeg, getDistance } from '../../geometry/point';
+import { getAngleDeg, getDistance, type Point } from '../../geometry/point';
+import { getDistanceToLine } from '../../geometry/projection';
 import { isOnPlane } from '../../geometry/rectangle';
+import { EXACT_DISTANCE } from '../../geometry/scalar';
 import {
   getDefiningPoints,
   isCircularCurve,
@@ -8,7 +10,7 @@ import {
   type Shape,
 } from '../../geometry/shape';
 import type { Target } from '../../questions/questionSchema';
-import { definesLine, findPointsAt, findPointsOnLine } from '../constructionPoints';
+import { definesLine, findPointsOnLine } from '../constructionPoints';
 import { countSupportingArcs, REQUIRED_ARC_COUNT } from '../countSupportingArcs';
 import type { Evidence } from '../evidence';
 import type { Diagnosis } from '../markResult';
@@ -42,10 +44,16 @@ export function diagnoseUnjoinedPoints(
   target: Target,
   figure: Segment,
 ): Diagnosis | undefined {
+  // A crossing that is merely within tolerance may be an accident of a wrong method.
+  const exactPoints = findVisiblePoints(evidence, figure).filter(
+    ({ position }) => getDistanceToLine(figure, position) <= EXACT_DISTANCE,
+  );
+  const hasPointAt = (end: Point) =>
+    exactPoints.some(({ position }) => getDistance(position, end) <= EXACT_DISTANCE);
   const hasPoints =
     target.kind === 'segment'
-      ? getDefiningPoints(figure).every((end) => findPointsAt(evidence, end).length > 0)
-      : target.requiresArcs && definesLine(findVisiblePoints(evidence, figure), figure);
+      ? getDefiningPoints(figure).every(hasPointAt)
+      : target.requiresArcs && definesLine(exactPoints, figure);
   if (!hasPoints) return undefined;
   const hasArcs =
     !target.requiresArcs || countSupportingArcs(evidence, figure) >= REQUIRED_ARC_COUNT;
@@ -55,13 +63,8 @@ export function diagnoseUnjoinedPoints(
 /** Finds a line whose only construction point is one crossing of the user's arcs. */
 export function diagnoseSingleCrossing(evidence: Evidence, figure: Segment): Diagnosis | undefined {
   const points = findVisiblePoints(evidence, figure);
-  const hasArcCrossing = points.some(
-    ({ position, curve }) =>
-      curve &&
-      isCircularCurve(curve) &&
-      evidence.givenPoints.every(
-        (given) => getDistance(given, position) > evidence.tolerances.toleranceDist,
-      ),
-  );
-  return hasArcCrossing && !definesLine(points, figure) ? { kind: 'singleCrossing' } : undefined;
+  const hasGivenPoint = points.some(({ curve }) => !curve);
+  const hasArcCrossing = points.some(({ curve }) => curve && isCircularCurve(curve));
+  const isSingleCrossing = hasArcCrossing && !hasGivenPoint && !definesLine(points, figure);
+  return isSingleCrossing ? { kind: 'singleCrossing' } : undefined;
 }
