@@ -3,10 +3,13 @@ const NATIVE_SETUP = { setupFilesAfterEnv: ['<rootDir>/test/support/setupNative.
 module.exports = {
   // With a cold cache, the first screen test also transforms the app and its libraries.
   testTimeout: 180_000,
+  maxWorkers: 2,
   projects: [
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // Jest's sandbox makes global lookups slow, and the geometry calls Math constantly.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/test/**/*.test.ts'],
     },
     {

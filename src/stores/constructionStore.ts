@@ -11,7 +11,7 @@ import type { Question } from '../lib/questions/questionSchema';
 import { getSolution } from '../lib/solutions/solutionBank';
 import { hasNewSnap } from '../lib/tools/activeSnaps';
 import { createToolState, reduceToolEvent, type ToolEvent } from '../lib/tools/reduceToolEvent';
-import { findCompletedTip } from '../lib/tools/tips';
+import { getCompletedTips } from '../lib/tools/tips';
 import { getIdleState, isGestureActive, type ToolState } from '../lib/tools/toolState';
 import type { HapticMeaning } from '../platform/haptics';
 
@@ -78,8 +78,7 @@ export function createConstructionStore(
         if ('pointerId' in event && hasNewSnap(previous, toolState)) requestHaptic('snap');
         const settledPoses = getIdleState(toolState).poses;
         if (settledPoses !== getIdleState(previous).poses) savePoses(id, settledPoses);
-        const completedTipId = findCompletedTip(previous, toolResult);
-        if (completedTipId) completeTip(completedTipId);
+        getCompletedTips(previous, toolResult).forEach(completeTip);
         if (rejection) toastStore.getState().showToast(rejection);
         if (edit) get().editDiagram(edit);
       },

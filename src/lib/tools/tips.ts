@@ -1,36 +1,51 @@
 import type { ToolResult } from './finishGesture';
 import type { DragName, ToolState } from './toolState';
+import type { InstrumentName } from '../instruments/poses';
 
 /** Tip ids are stored on the device, so renaming one shows that tip again. */
-const TIP_BY_DRAG = {
-  moveCompass: 'compassMove',
-  setRadius: 'compassRadius',
-  sweepArc: 'compassDraw',
-  moveRuler: 'rulerMove',
-  rotateRuler: 'rulerRotate',
-  drawWithPencil: 'rulerDraw',
-  drawAlongEdge: 'rulerDraw',
-  moveProtractor: 'protractorMove',
-  rotateProtractor: 'protractorRotate',
-  markAngle: 'protractorMark',
-} as const;
+export type CalloutId =
+  | `compass${'Move' | 'Radius' | 'Draw'}`
+  | `ruler${'Move' | 'Rotate' | 'Draw'}`
+  | `protractor${'Move' | 'Rotate' | 'Mark'}`;
 
-export type CalloutId = (typeof TIP_BY_DRAG)[keyof typeof TIP_BY_DRAG];
 type TipId = CalloutId | 'compassTap' | 'protractorTap';
 
-/** Returns the tip whose action `result` has just completed. `previous` is the state before it. */
-export function findCompletedTip(previous: ToolState, result: ToolResult): TipId | undefined {
-  const { state, completedGesture, edit } = result;
-  const { tool } = state;
-  if (!completedGesture || tool === 'select' || tool === 'point' || tool === 'eraser') {
-    return undefined;
+const TIPS_BY_DRAG: Partial<Record<DragName, TipId[]>> = {
+  moveCompass: ['compassMove'],
+  setRadius: ['compassRadius'],
+  sweepArc: ['compassDraw'],
+  moveRuler: ['rulerMove'],
+  rotateRuler: ['rulerRotate'],
+  drawWithPencil: ['rulerDraw'],
+  drawAlongEdge: ['rulerDraw'],
+  moveProtractor: ['protractorMove'],
+  rotateProtractor: ['protractorRotate'],
+  markAngle: ['protractorMark'],
+};
+
+/** A shortcut also completes the tips for the drags that it replaces. */
+const TIPS_BY_TAP_SHORTCUT: Record<InstrumentName, TipId[]> = {
+  compass: ['compassTap', 'compassMove'],
+  ruler: ['rulerMove', 'rulerRotate'],
+  protractor: ['protractorTap', 'protractorMove'],
+};
+
+/** Returns the tips whose actions `result` has just completed. `previous` is the state before it. */
+export function getCompletedTips(previous: ToolState, result: ToolResult): TipId[] {
+  const { tool, poses } = result.state;
+  if (tool === 'select' || tool === 'point' || tool === 'eraser') return [];
+  switch (result.completedGesture) {
+    case undefined:
+      return [];
+    case 'twist':
+      return tool === 'ruler' ? ['rulerRotate'] : ['protractorRotate'];
+    case 'tap':
+      // The only tap that draws is on the protractor's scale.
+      if (result.edit) return ['protractorMark'];
+      return poses[tool].position === previous.poses[tool].position
+        ? []
+        : TIPS_BY_TAP_SHORTCUT[tool];
+    default:
+      return TIPS_BY_DRAG[result.completedGesture] ?? [];
   }
-  if (completedGesture === 'twist') return tool === 'compass' ? undefined : `${tool}Rotate`;
-  if (completedGesture === 'tap') {
-    if (edit) return 'protractorMark';
-    const hasMoved = state.poses[tool].position !== previous.poses[tool].position;
-    return hasMoved && tool !== 'ruler' ? `${tool}Tap` : undefined;
-  }
-  const tipByDrag: Partial<Record<DragName, CalloutId>> = TIP_BY_DRAG;
-  return tipByDrag[completedGesture];
 }
