@@ -1,6 +1,8 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-/** AsyncStorage caps its Android database at 6 MB by default; 200 full canvases need about 26 MB. */
+/**
+ * AsyncStorage caps its Android database at 6 MB by default; 200 full canvases need about 26 MB.
+ */
 const DATABASE_SIZE_MB = 64;
 
 module.exports = function withAndroidDatabaseSize(config) {

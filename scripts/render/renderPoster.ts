@@ -14,7 +14,9 @@ const INK_SCALE = 1.5;
 /** Margin round the subject, in plane units. */
 const MARGIN = 25;
 
-/** Renders the protractor at its first reading if the video has one, or else the finished figure. */
+/**
+ * Renders the protractor at its first reading if the video has one, or else the finished figure.
+ */
 export function renderPoster(timeline: Timeline): Promise<Buffer> {
   const measuringFrame = timeline.steps
     .map((step) => sampleTimeline(timeline, step.settledMs))

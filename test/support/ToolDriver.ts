@@ -112,7 +112,9 @@ export class ToolDriver {
     return getRulerLayout(this.poses.ruler, this.state).bodyCenter;
   }
 
-  /** Presses one finger for each path and moves them together. Returns a function that lifts them. */
+  /**
+   * Presses one finger for each path and moves them together. Returns a function that lifts them.
+   */
   followPaths(...screenPaths: Point[][]): () => void {
     const paths = screenPaths.map((path) => path.map(this.addTouchError));
     const sendStep = (type: PointerInput['type'], index: number) =>

@@ -67,7 +67,9 @@ export function buildFullDiagram(seed = 1): Diagram {
   return buildQuestionDiagram(1, createRandomShapes(MAX_USER_ELEMENT_COUNT, seed));
 }
 
-/** Returns what a student does to follow the worked solution. Naming a crossing is not an action. */
+/**
+ * Returns what a student does to follow the worked solution. Naming a crossing is not an action.
+ */
 export function getSolutionOperations(number: number): Operation[] {
   return compileSolution(getQuestion(number))
     .steps.flatMap((step) => step.operations)

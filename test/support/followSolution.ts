@@ -56,7 +56,9 @@ function drawArc(driver: ToolDriver, { center, fromDeg, toDeg }: OperationOf<'dr
   );
 }
 
-/** The protractor is sized for the screen, so its mark is further along the ray than in playback. */
+/**
+ * The protractor is sized for the screen, so its mark is further along the ray than in playback.
+ */
 function findDrawnPoint(driver: ToolDriver, point: Point, line: Segment): Point {
   if (isSnapPoint(driver.state.elements, point)) return point;
   const marks = driver.shapes.filter(isPointShape).map(({ position }) => position);
@@ -85,7 +87,9 @@ function measureAngle(driver: ToolDriver, { vertex, angle, label }: OperationOf<
   driver.send({ type: 'addAngleMark' });
 }
 
-/** Carries out a question's worked solution with only the gestures and controls that a student has. */
+/**
+ * Carries out a question's worked solution with only the gestures and controls that a student has.
+ */
 export function followSolution(driver: ToolDriver, questionNumber: number) {
   for (const operation of getSolutionOperations(questionNumber)) {
     if (operation.type === 'setRadius') setRadius(driver, operation);

@@ -60,7 +60,9 @@ interface ArtworkViewProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** One SVG root. Any change redraws all of it, so parts that change separately each need their own. */
+/**
+ * One SVG root. Any change redraws all of it, so parts that change separately each need their own.
+ */
 export function ArtworkView({ artwork, size: { width, height }, style }: ArtworkViewProps) {
   return (
     <View aria-hidden style={[styles.view, { width, height }, style]}>

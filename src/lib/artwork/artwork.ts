@@ -68,7 +68,9 @@ export function formatTransform({ position: { x, y }, rotationDeg }: Pose, scale
 
 const INTER_CAP_HEIGHT_RATIO = 0.727;
 
-/** Returns the distance from a text's centre down to its baseline; native SVG cannot centre text. */
+/**
+ * Returns the distance from a text's centre down to its baseline; native SVG cannot centre text.
+ */
 export function getBaselineOffset(fontSize: number): number {
   return (fontSize * INTER_CAP_HEIGHT_RATIO) / 2;
 }

@@ -37,7 +37,9 @@ const LENS_MARKINGS: Artwork = [
   }),
 ];
 
-/** Returns the screen position of the lens: above the finger, or beside it where there is no room. */
+/**
+ * Returns the screen position of the lens: above the finger, or beside it where there is no room.
+ */
 export function getMagnifierCenter({ viewport, isLeftHanded }: Display, target: Point): Point {
   const bounds = insetRectangle(getScreenBounds(viewport), MAGNIFIER_RADIUS_PT);
   const { x, y } = toScreenPoint(viewport, target);

@@ -99,7 +99,9 @@ const buildBody = memoizeLatest((radius: number, sizeScale: number): Artwork => 
   ];
 });
 
-/** Returns the middle of the angle, or a direction on the disc beside an angle that is too narrow. */
+/**
+ * Returns the middle of the angle, or a direction on the disc beside an angle that is too narrow.
+ */
 function getReadoutDirectionDeg(pose: Pose, { startDeg, sweepDeg }: AngleReading): number {
   const middleDeg = startDeg + sweepDeg / 2;
   if (Math.abs(sweepDeg) >= NARROW_ANGLE_DEG) return middleDeg;

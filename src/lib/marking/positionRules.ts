@@ -51,7 +51,9 @@ function reachesAlongRay({ start, end }: Segment, ray: Segment): boolean {
   return parameter * getSegmentLength(ray) >= MIN_RAY_REACH;
 }
 
-/** The angle rule: `segment` passes through the vertex and reaches out in the direction of `arm`. */
+/**
+ * The angle rule: `segment` passes through the vertex and reaches out in the direction of `arm`.
+ */
 export function formsArm(segment: Segment, arm: Segment, tolerances: Tolerances): boolean {
   return (
     isNearShape(segment, arm.start, tolerances.toleranceDist) &&

@@ -58,7 +58,7 @@ function pressPointer(state: ToolState, { pointerId, position }: PointerInput): 
   if (interaction.type === 'idle') {
     return applyInteraction(state, { type: 'pressing', pointer, snapshot: state });
   }
-  // A first finger that has only wandered over empty paper can still become half of a pinch.
+  // A first finger that has only moved over empty paper can still become half of a pinch.
   if ('pointers' in interaction || (interaction.type === 'dragging' && interaction.dragName)) {
     return state;
   }

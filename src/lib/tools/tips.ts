@@ -30,7 +30,9 @@ const TIPS_BY_TAP_SHORTCUT: Record<InstrumentName, TipId[]> = {
   protractor: ['protractorTap', 'protractorMove'],
 };
 
-/** Returns the tips whose actions `result` has just completed. `previous` is the state before it. */
+/**
+ * Returns the tips whose actions `result` has just completed. `previous` is the state before it.
+ */
 export function getCompletedTips(previous: ToolState, result: ToolResult): TipId[] {
   const { tool, poses } = result.state;
   if (tool === 'select' || tool === 'point' || tool === 'eraser') return [];

@@ -77,7 +77,7 @@ test.each(['ruler', 'protractor'])('the %s handle is mirrored for a left hand', 
   expect(left).toEqual(allowRounding({ x: 390 - right.x, y: right.y }));
 });
 
-test('a second finger starts a pinch after the first has wandered over empty paper', () => {
+test('a second finger starts a pinch after the first has moved over empty paper', () => {
   const driver = new ToolDriver();
   driver.sendPointer('pointerDown', { x: 250, y: 100 });
   driver.sendPointer('pointerMove', { x: 270, y: 100 });

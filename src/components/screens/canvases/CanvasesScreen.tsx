@@ -11,8 +11,8 @@ import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
 import { EmptyState } from '../../ui/EmptyState';
 import { Spinner } from '../../ui/Spinner';
+import { TabScreen } from '../common/TabScreen';
 import { ReadFailure } from '../fallback/ReadFailure';
-import { TabScreen } from '../shared/TabScreen';
 
 /** In screen heights. Every rendered row reads its diagram, so few are rendered ahead. */
 const RENDER_WINDOW_SIZE = 2;

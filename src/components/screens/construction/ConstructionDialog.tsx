@@ -7,7 +7,7 @@ import { ConfirmForm } from '../../ui/ConfirmForm';
 import { Dialog } from '../../ui/Dialog';
 import { Menu } from '../../ui/Menu';
 import { MenuRow } from '../../ui/MenuRow';
-import { RenameForm } from '../shared/RenameForm';
+import { RenameForm } from '../common/RenameForm';
 
 export type ConstructionDialogType = 'more' | 'reset' | 'rename';
 

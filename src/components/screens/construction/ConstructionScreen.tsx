@@ -24,9 +24,9 @@ import {
   type ConstructionListeners,
   createConstructionStore,
 } from '../../../stores/constructionStore';
-import { CurrentToast } from '../shared/CurrentToast';
-import { describeElement } from '../shared/describeElements';
-import { DiagramLoader } from '../shared/DiagramLoader';
+import { CurrentToast } from '../common/CurrentToast';
+import { describeElement } from '../common/describeElements';
+import { DiagramLoader } from '../common/DiagramLoader';
 
 const LAYOUTS = {
   portrait: PortraitLayout,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui/Button';
 import { EmptyState, IconIllustration } from '../../ui/EmptyState';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ import type { PlaybackStore } from '../../../stores/playbackStore';
 import { ArtworkLayer } from '../../drawing/ArtworkView';
 import { ElementLayer } from '../../drawing/ElementLayer';
 import { Plane } from '../../drawing/Plane';
-import { describeDiagram } from '../shared/describeElements';
+import { describeDiagram } from '../common/describeElements';
 
 interface FrameViewProps {
   readonly frame: Frame;

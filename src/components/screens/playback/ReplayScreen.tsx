@@ -8,10 +8,10 @@ import { createTimeline } from '../../../lib/playback/timeline';
 import { CompassIllustration } from '../../drawing/CompassIllustration';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { describeElement } from '../shared/describeElements';
-import { DiagramLoader } from '../shared/DiagramLoader';
-import { closeScreen } from '../shared/navigation';
-import { StackScreen } from '../shared/StackScreen';
+import { describeElement } from '../common/describeElements';
+import { DiagramLoader } from '../common/DiagramLoader';
+import { closeScreen } from '../common/navigation';
+import { StackScreen } from '../common/StackScreen';
 
 function Replay({ diagram: { name, elements } }: { readonly diagram: Diagram }) {
   const { t } = useTranslation();

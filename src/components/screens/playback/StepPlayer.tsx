@@ -12,9 +12,9 @@ import { createPlaybackStore, getPlaybackStatus } from '../../../stores/playback
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { PlayButton } from '../shared/PlayButton';
-import { PlayerLayout } from '../shared/PlayerLayout';
-import { StepText } from '../shared/StepText';
+import { PlayButton } from '../common/PlayButton';
+import { PlayerLayout } from '../common/PlayerLayout';
+import { StepText } from '../common/StepText';
 
 interface StepPlayerProps {
   readonly caption: string;

@@ -15,7 +15,7 @@ import { CardList } from '../../ui/CardList';
 import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { WarningBanner } from '../../ui/WarningBanner';
-import { TabScreen } from '../shared/TabScreen';
+import { TabScreen } from '../common/TabScreen';
 
 export function QuestionsScreen() {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { ConfirmForm } from '../../ui/ConfirmForm';
 import { Dialog } from '../../ui/Dialog';
 import { MenuRow } from '../../ui/MenuRow';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { StackScreen } from '../shared/StackScreen';
+import { StackScreen } from '../common/StackScreen';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

@@ -15,10 +15,10 @@ import { Button } from '../../ui/Button';
 import { EmptyState, IconIllustration } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Spinner } from '../../ui/Spinner';
+import { PlayButton } from '../common/PlayButton';
+import { PlayerLayout } from '../common/PlayerLayout';
+import { StepText } from '../common/StepText';
 import { NotFoundScreen } from '../fallback/NotFoundScreen';
-import { PlayButton } from '../shared/PlayButton';
-import { PlayerLayout } from '../shared/PlayerLayout';
-import { StepText } from '../shared/StepText';
 
 function VideoUnavailable({ questionId }: { readonly questionId: string }) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { AppText } from '../../ui/AppText';
 import { CardList } from '../../ui/CardList';
 import { Icon } from '../../ui/Icon';
 import { RowCard } from '../../ui/RowCard';
-import { TabScreen } from '../shared/TabScreen';
+import { TabScreen } from '../common/TabScreen';
 
 function VideoRow({ video: { id, title, durationSec } }: { readonly video: Video }) {
   const { isTablet, isNarrow } = useWindowClass();

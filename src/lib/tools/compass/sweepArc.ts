@@ -13,7 +13,9 @@ const MIN_SWEEP_DEG = 1;
 /** At a shallow angle the crossing is further along the arc than the curve is from its end. */
 const MAX_EXTENSION_RATIO = 3;
 
-/** Continues the end at `endDeg`, in `direction`, to meet the curves that it stops just short of. */
+/**
+ * Continues the end at `endDeg`, in `direction`, to meet the curves that it stops just short of.
+ */
 function extendArcEnd(state: ToolState, endDeg: number, direction: 1 | -1): number {
   const { position: center, radius } = state.poses.compass;
   const range = getFineSnapDistance(state.viewport);

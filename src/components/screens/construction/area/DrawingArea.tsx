@@ -9,7 +9,7 @@ import { PlaneLayers } from './PlaneLayers';
 import { colors, shadows, spacing } from '../../../../constants/theme';
 import { isZoomed } from '../../../../lib/geometry/viewport';
 import { Chip } from '../../../ui/Chip';
-import { describeDiagram } from '../../shared/describeElements';
+import { describeDiagram } from '../../common/describeElements';
 import { useSendToolEvent, useToolState } from '../constructionContext';
 
 function FitButton() {

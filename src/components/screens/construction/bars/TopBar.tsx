@@ -10,7 +10,7 @@ import { questions } from '../../../../lib/questions/questionBank';
 import type { Question } from '../../../../lib/questions/questionSchema';
 import { HeaderBar, HeaderTitle } from '../../../ui/HeaderBar';
 import { IconButton } from '../../../ui/IconButton';
-import { BackButton } from '../../shared/BackButton';
+import { BackButton } from '../../common/BackButton';
 import type { ConstructionDialogType } from '../ConstructionDialog';
 
 interface TopBarProps {

@@ -15,7 +15,7 @@ import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { MathText } from '../../../ui/MathText';
 import { Touchable } from '../../../ui/Touchable';
-import { closeScreen } from '../../shared/navigation';
+import { closeScreen } from '../../common/navigation';
 import { useConstruction } from '../constructionContext';
 import { useLayoutMode } from '../useLayoutMode';
 

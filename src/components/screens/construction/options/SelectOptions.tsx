@@ -9,7 +9,7 @@ import { getSelectedElement } from '../../../../lib/tools/selectTool';
 import { Chip } from '../../../ui/Chip';
 import { Dialog } from '../../../ui/Dialog';
 import { TextForm } from '../../../ui/TextForm';
-import { describeElement } from '../../shared/describeElements';
+import { describeElement } from '../../common/describeElements';
 import { useConstruction, useSendToolEvent, useToolState } from '../constructionContext';
 
 function LabelButton({ point }: { readonly point: DiagramElement }) {
