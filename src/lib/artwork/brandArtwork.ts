@@ -6,6 +6,8 @@ import { ORIGIN } from '../geometry/point';
 
 const LOGO_GRID_SIZE = 100;
 const ILLUSTRATION_GRID_SIZE = 200;
+/** The size of a phone's drawing area, which decides the length of the compass's legs. */
+const ILLUSTRATION_VIEWPORT = { width: 400, height: 400, scale: 1, offset: ORIGIN };
 
 const LEFT_LEG = [
   { x: 44, y: 35 },
@@ -40,18 +42,12 @@ export function buildLogoArtwork(size: number): Artwork {
 
 /** Draws a compass starting an arc on a tinted disc, to fill a square of `size`. */
 export function buildCompassIllustration(size: number): Artwork {
-  const viewport = {
-    width: ILLUSTRATION_GRID_SIZE,
-    height: ILLUSTRATION_GRID_SIZE,
-    scale: 1,
-    offset: ORIGIN,
-  };
   const needle = { x: 70, y: 188 };
   const compass = [
     createPath(buildArc(needle, 112, -8, 14), { stroke: colors.primary, strokeWidth: 2.4 }),
     ...buildCompassArtwork(
       { position: needle, rotationDeg: -8, radius: 112, isFlipped: false },
-      viewport,
+      ILLUSTRATION_VIEWPORT,
     ),
   ];
   const disc = createPath(buildCircle({ x: 100, y: 100 }, 100), { fill: colors.primaryTint });
