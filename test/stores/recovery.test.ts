@@ -19,6 +19,7 @@ test.each([
     'an element with too few numbers',
     alterStoredDiagram({ elements: [{ ...SOLVED_DIAGRAM.elements[0], data: [1] }] }),
   ],
+  ['a fractional history range', alterStoredDiagram({ undoStack: [[[0.5, 3]]] })],
   ['a history range out of bounds', alterStoredDiagram({ undoStack: [[[0, 99]]] })],
 ])('a stored diagram that is %s is replaced by an empty one, with a toast', async (_, text) => {
   const app = startStores(new FakeStorage({ 'diagram:q1': text }));

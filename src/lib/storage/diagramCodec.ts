@@ -9,6 +9,12 @@ type IndexRange = [start: number, end: number];
 
 const NO_ELEMENTS: ElementList = [];
 
+/** Checked here and not by `z.int()`, which is slow over the thousands of ranges in a history. */
+function isValidRange([start, end]: IndexRange, elementCount: number): boolean {
+  const isIntegral = Number.isInteger(start) && Number.isInteger(end);
+  return isIntegral && start >= 0 && start < end && end <= elementCount;
+}
+
 const stackSchema = z.array(z.array(z.tuple([z.number(), z.number()])));
 
 const storedDiagramSchema = diagramHeaderSchema
@@ -21,10 +27,7 @@ const storedDiagramSchema = diagramHeaderSchema
   .refine(({ elements, historyElements, undoStack, redoStack }) =>
     [...undoStack, ...redoStack]
       .flat()
-      .every(
-        ([start, end]) =>
-          start >= 0 && start < end && end <= elements.length + historyElements.length,
-      ),
+      .every((range) => isValidRange(range, elements.length + historyElements.length)),
   );
 
 function toIndexRanges(indices: readonly number[]): IndexRange[] {
