@@ -90,3 +90,12 @@ test('a tap still hits its point after the device is rotated', async ({ app, pag
     .poll(async () => (await app.readUserElements('q1'))[0]?.data)
     .toEqual([300, 375, 150]);
 });
+
+test('a half-typed radius survives rotating the device', async ({ app, page }) => {
+  await app.openQuestion(1);
+  await app.tapButton('Type radius');
+  await page.getByRole('textbox').fill('27');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(async () => (await app.drawingArea.boundingBox())?.width).toBeGreaterThan(400);
+  await expect(page.getByRole('textbox')).toHaveValue('27');
+});

@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useConstruction } from './constructionContext';
+import { LabelForm } from './options/LabelForm';
+import { NumberForm } from './options/NumberForm';
+import { getQuantityTitleKey, type Quantity } from './options/useQuantity';
 import type { Diagram } from '../../../lib/diagram/diagram';
 import { ConfirmForm } from '../../ui/ConfirmForm';
 import { Dialog } from '../../ui/Dialog';
@@ -9,7 +12,7 @@ import { Menu } from '../../ui/Menu';
 import { MenuRow } from '../../ui/MenuRow';
 import { RenameForm } from '../common/RenameForm';
 
-export type ConstructionDialogType = 'more' | 'reset' | 'rename';
+export type ConstructionDialogType = 'more' | 'reset' | 'rename' | 'label' | Quantity;
 
 interface ConstructionDialogProps {
   readonly type: ConstructionDialogType;
@@ -18,6 +21,7 @@ interface ConstructionDialogProps {
   readonly onChange: (type: ConstructionDialogType | null) => void;
 }
 
+/** Rendered outside the layout, which a rotation remounts, so that typed text survives one. */
 export function ConstructionDialog({
   type,
   diagram: { id, mode },
@@ -69,6 +73,19 @@ export function ConstructionDialog({
             onConfirm={resetDiagram}
             onClose={handleClose}
           />
+        </Dialog>
+      );
+    case 'radius':
+    case 'angle':
+      return (
+        <Dialog title={t(getQuantityTitleKey(type))} hasTextField onClose={handleClose}>
+          <NumberForm quantity={type} onClose={handleClose} />
+        </Dialog>
+      );
+    case 'label':
+      return (
+        <Dialog title={t('options.nameTitle')} hasTextField onClose={handleClose}>
+          <LabelForm onClose={handleClose} />
         </Dialog>
       );
     case 'rename':

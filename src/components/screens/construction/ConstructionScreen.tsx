@@ -71,7 +71,7 @@ function Construction({ diagram }: { readonly diagram: Diagram }) {
           </>
         }
         drawingArea={<DrawingArea />}
-        options={<OptionsBar />}
+        options={<OptionsBar onOpenDialog={openDialog} />}
         tray={<ToolTray />}
       />
       {dialogType && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { ConstructionDialogType } from '../ConstructionDialog';
 import { CompassOptions } from './CompassOptions';
 import { Instruction } from './Instruction';
 import { ProtractorOptions } from './ProtractorOptions';
@@ -11,7 +12,11 @@ import { sizes, spacing } from '../../../../constants/theme';
 import { useToolState } from '../constructionContext';
 import { useLayoutMode } from '../useLayoutMode';
 
-export function OptionsBar() {
+interface OptionsBarProps {
+  readonly onOpenDialog: (type: ConstructionDialogType) => void;
+}
+
+export function OptionsBar({ onOpenDialog }: OptionsBarProps) {
   const { t } = useTranslation();
   const tool = useToolState((state) => state.tool);
   const isInPanel = useLayoutMode() === 'phoneLandscape';
@@ -22,10 +27,10 @@ export function OptionsBar() {
         testID="options-bar"
         style={[styles.bar, isInPanel ? styles.wrapped : styles.fixedHeight]}
       >
-        {tool === 'select' && <SelectOptions />}
+        {tool === 'select' && <SelectOptions onEditLabel={() => onOpenDialog('label')} />}
         {tool === 'ruler' && <RulerOptions />}
-        {tool === 'compass' && <CompassOptions />}
-        {tool === 'protractor' && <ProtractorOptions />}
+        {tool === 'compass' && <CompassOptions onEditRadius={() => onOpenDialog('radius')} />}
+        {tool === 'protractor' && <ProtractorOptions onEditAngle={() => onOpenDialog('angle')} />}
         {tool === 'point' && <Instruction>{t('options.pointInstruction')}</Instruction>}
         {tool === 'eraser' && <Instruction>{t('options.eraserInstruction')}</Instruction>}
       </View>

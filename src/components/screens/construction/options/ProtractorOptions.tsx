@@ -3,25 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { NumberOption } from './NumberOption';
 import { useWindowClass } from '../../../../hooks/useWindowClass';
 import { Chip } from '../../../ui/Chip';
-import { useSendToolEvent, useToolState } from '../constructionContext';
+import { useSendToolEvent } from '../constructionContext';
 
-const ANGLE_RANGE = { min: 0, max: 180 };
-
-export function ProtractorOptions() {
+export function ProtractorOptions({ onEditAngle }: { readonly onEditAngle: () => void }) {
   const { t } = useTranslation();
   const { isWide } = useWindowClass();
   const sendToolEvent = useSendToolEvent();
-  const markAngleDeg = useToolState((state) => state.markAngleDeg);
   return (
     <>
-      <NumberOption
-        title={t('options.markAt')}
-        name={t('options.angleName')}
-        value={markAngleDeg}
-        unit="°"
-        range={ANGLE_RANGE}
-        onChange={(degrees) => sendToolEvent({ type: 'setMarkAngle', degrees })}
-      />
+      <NumberOption quantity="angle" onEdit={onEditAngle} />
       <Chip
         icon="swap-vertical"
         label={t('options.flip')}
