@@ -4,8 +4,8 @@ import { colors, typeScale } from '../../constants/theme';
 import {
   getAngleDeg,
   getDirectionDeg,
+  getMidpoint,
   getPolarPoint,
-  interpolatePoints,
   type Point,
   scalePoint,
 } from '../geometry/point';
@@ -38,10 +38,7 @@ function buildSymbol(symbol: readonly Point[], screenPose: Pose, display: Displa
 }
 
 function buildSegmentSymbol(symbol: readonly Point[], segment: Segment, display: Display): string {
-  const position = toScreenPoint(
-    display.viewport,
-    interpolatePoints(segment.start, segment.end, 0.5),
-  );
+  const position = toScreenPoint(display.viewport, getMidpoint(segment.start, segment.end));
   return buildSymbol(symbol, { position, rotationDeg: getSegmentDirectionDeg(segment) }, display);
 }
 

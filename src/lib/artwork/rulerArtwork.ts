@@ -44,11 +44,13 @@ const buildBody = memoizeLatest(
     const tickStep = findStep([1, 5, 10], MIN_TICK_SPACING_PT) ?? 20;
     const labelStep = findStep([10, 50, 100], MIN_LABEL_SPACING_PT) ?? 200;
 
+    const mediumTickStep = labelStep === 50 ? 10 : labelStep / 2;
+
     const ticks = createRange(0, RULER_LENGTH, tickStep).map((mark) => {
-      const rank = [labelStep, labelStep === 50 ? 10 : labelStep / 2].filter(
-        (step) => mark % step === 0,
-      ).length;
-      return buildPolyline(getPoint(mark, INK_CLEARANCE_PT), getPoint(mark, 6.5 + 3.5 * rank));
+      const isMajor = mark % labelStep === 0;
+      const isMedium = mark % mediumTickStep === 0;
+      const depth = 6.5 + (isMajor ? 3.5 : 0) + (isMedium ? 3.5 : 0);
+      return buildPolyline(getPoint(mark, INK_CLEARANCE_PT), getPoint(mark, depth));
     });
     const labelStyle = {
       font: 'regular',

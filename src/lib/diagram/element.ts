@@ -44,6 +44,9 @@ type ElementMetadata = z.infer<typeof metadataSchema>;
 /** Elements are immutable: an edit replaces the object, so identity implies equal content. */
 export type DiagramElement = Readonly<z.infer<typeof elementSchema>>;
 
+/** Keeps each element type paired with its own `data` layout. */
+type ShapeData<Element> = Element extends DiagramElement ? Pick<Element, 'type' | 'data'> : never;
+
 export function createElement(shape: Shape, metadata: ElementMetadata): DiagramElement {
   switch (shape.type) {
     case 'point':
@@ -74,7 +77,7 @@ export function decodeSegment([x1, y1, x2, y2]: readonly [
   return createSegment({ x: x1, y: y1 }, { x: x2, y: y2 });
 }
 
-function decodeShape({ type, data }: DiagramElement): Shape {
+export function decodeShape({ type, data }: ShapeData<DiagramElement>): Shape {
   const firstPoint = { x: data[0], y: data[1] };
   switch (type) {
     case 'point':

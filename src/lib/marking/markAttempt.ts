@@ -24,7 +24,7 @@ function getAnnotations({ target, figure }: TargetMatch): Annotation[] {
   ];
 }
 
-function describeSuccess(matches: readonly TargetMatch[]): MarkSuccess {
+function createSuccess(matches: readonly TargetMatch[]): MarkSuccess {
   return {
     isCorrect: true,
     figures: matches.map((match) => match.figure),
@@ -32,7 +32,7 @@ function describeSuccess(matches: readonly TargetMatch[]): MarkSuccess {
   };
 }
 
-function describeFailure(
+function createFailure(
   match: TargetMatch,
   matches: readonly TargetMatch[],
   userShapes: readonly Shape[],
@@ -59,12 +59,12 @@ function getError({ match, failure }: FailedSet): number {
 }
 
 function getFurtherSet(a: FailedSet, b: FailedSet): FailedSet {
-  const leadOfB =
+  const comparison =
     b.passedCount - a.passedCount ||
     b.match.coverage - a.match.coverage ||
     Number(Boolean(b.failure.diagnosis)) - Number(Boolean(a.failure.diagnosis)) ||
     getError(a) - getError(b);
-  return leadOfB > 0 ? b : a;
+  return comparison > 0 ? b : a;
 }
 
 /** Marks a diagram. `elements` holds the given elements, then the user's, in drawing order. */
@@ -81,8 +81,8 @@ export function markAttempt(question: Question, elements: readonly DiagramElemen
     const match = matches.find(
       (candidate) => !isInPosition(candidate) || !hasRequiredArcs(candidate),
     );
-    if (!match) return describeSuccess(matches);
-    const failure = describeFailure(match, matches, userShapes, collectEvidence(match));
+    if (!match) return createSuccess(matches);
+    const failure = createFailure(match, matches, userShapes, collectEvidence(match));
     failedSets.push({ failure, match, passedCount: matches.indexOf(match) });
   }
   return failedSets.reduce(getFurtherSet).failure;

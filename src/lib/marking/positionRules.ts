@@ -75,8 +75,8 @@ export function liesOnCircle(
 }
 
 function matchStraightFigure(target: Target, figure: Segment, segments: Segment[]): TargetMatch {
-  const rule = target.kind === 'angleValue' ? formsArm : liesAlongLine;
-  const answers = segments.filter((segment) => rule(segment, figure, target));
+  const matchesFigure = target.kind === 'angleValue' ? formsArm : liesAlongLine;
+  const answers = segments.filter((segment) => matchesFigure(segment, figure, target));
   if (target.kind === 'segment') {
     return { target, figure, answers, coverage: getSegmentCoverage(figure, answers) };
   }

@@ -1,13 +1,6 @@
-import { decodeSegment } from '../diagram/element';
+import { decodeSegment, decodeShape } from '../diagram/element';
 import { rotatePoint } from '../geometry/point';
-import {
-  createArc,
-  createCircle,
-  createPointShape,
-  createSegment,
-  type Segment,
-  type Shape,
-} from '../geometry/shape';
+import { createArc, createSegment, type Segment, type Shape } from '../geometry/shape';
 import type { Target } from '../questions/questionSchema';
 
 /** Returns the two arms at `degrees` from `baseArm`, one on each side. */
@@ -25,15 +18,12 @@ export function getTargetFigures(target: Target): [Shape, ...Shape[]] {
     case 'ray':
     case 'segment':
       return [decodeSegment(target.geometry)];
-    case 'point': {
-      const [x, y] = target.geometry;
-      return [createPointShape({ x, y })];
-    }
-    case 'circle': {
-      const [x, y, radius] = target.geometry;
-      return [createCircle({ x, y }, radius)];
-    }
+    case 'point':
+      return [decodeShape({ type: 'point', data: target.geometry })];
+    case 'circle':
+      return [decodeShape({ type: 'circle', data: target.geometry })];
     case 'arc': {
+      // Unlike an element's arc, a locus can run the full 360° and is then a circle.
       const [x, y, radius, startDeg, endDeg] = target.geometry;
       return [createArc({ x, y }, radius, startDeg, endDeg)];
     }

@@ -116,7 +116,7 @@ function createLineMotions({ segment: { start, end } }: OperationOf<'ruleLine'>)
 
 function createAngleMotions({ vertex, angle }: OperationOf<'measureAngle'>): Motion[] {
   const { startDeg, sweepDeg } = angle;
-  const count: Motion = {
+  const measurement: Motion = {
     durationMs: 2 * STROKE_MS,
     getScene: (poses, progress) => ({
       poses,
@@ -126,7 +126,7 @@ function createAngleMotions({ vertex, angle }: OperationOf<'measureAngle'>): Mot
   };
   const rotationDeg = sweepDeg <= 0 ? startDeg : startDeg + 180;
   const glide = createGlide('protractor', { position: vertex, rotationDeg });
-  return sweepDeg === 0 ? [glide] : [glide, count];
+  return sweepDeg === 0 ? [glide] : [glide, measurement];
 }
 
 export function createMotions(operation: Operation): Motion[] {

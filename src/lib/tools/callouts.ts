@@ -95,6 +95,7 @@ export function getCalloutPosition(
   state: ToolState,
 ): Point {
   const { viewport } = state;
+  const handles = getHandles(state);
   const halfWidth = size.width / 2;
   const halfHeight = size.height / 2;
   const bounds = insetRectangle(
@@ -107,7 +108,7 @@ export function getCalloutPosition(
       ANCHOR_CLEARANCE_PT * getSizeScale(viewport) + (sideDeg % 180 === 0 ? halfWidth : halfHeight);
     const preferredCenter = getPolarPoint(anchor, distance, sideDeg);
     const center = clampPoint(bounds, preferredCenter);
-    const coveredHandles = getHandles(state).filter(
+    const coveredHandles = handles.filter(
       ({ position }) =>
         Math.abs(position.x - center.x) < halfWidth + HANDLE_CLEARANCE_PT &&
         Math.abs(position.y - center.y) < halfHeight + HANDLE_CLEARANCE_PT,
