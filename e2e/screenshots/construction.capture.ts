@@ -1,16 +1,16 @@
 import { captureStates } from './captureStates';
-import { createArc, createSegment } from '../../src/lib/geometry/shape';
 import {
   buildFullDiagram,
   buildQuestionDiagram,
   buildSolvedDiagram,
   toStoredValues,
 } from '../../test/support/diagrams';
+import { shape } from '../../test/support/shapes';
 
 const UNEQUAL_RADII_ATTEMPT = [
-  createArc({ x: 300, y: 375 }, 260, -60, 60),
-  createArc({ x: 700, y: 375 }, 340, 130, 230),
-  createSegment({ x: 440, y: 90 }, { x: 440, y: 660 }),
+  shape.arc(300, 375, 260, -60, 60),
+  shape.arc(700, 375, 340, 130, 230),
+  shape.segment(440, 90, 440, 660),
 ];
 
 captureStates('feedback', async (app, capture) => {

@@ -7,14 +7,13 @@ import {
   toStoredValues,
 } from '../../test/support/diagrams';
 import { toStoredSettings, WITHOUT_TIPS } from '../../test/support/settings';
+import { A } from '../../test/support/ToolDriver';
 import {
   createArcPath,
   createLinePath,
   createOffsetPath,
   createPinchPaths,
 } from '../../test/support/touchPaths';
-
-const A = { x: 300, y: 375 };
 
 captureStates('first use', async (app, capture) => {
   await app.openQuestion(1);

@@ -36,14 +36,14 @@ function setRadius(driver: ToolDriver, { center, radius, tip }: OperationOf<'set
 /** Taps the furthest empty paper in the direction that the pencil should face. */
 function aimPencil(driver: ToolDriver, directionDeg: number) {
   const { elements, viewport, poses } = driver.state;
-  const emptySpot = createRange(60, 700, 20)
+  const tapPosition = createRange(60, 700, 20)
     .map((distance) => getPolarPoint(poses.compass.position, distance, directionDeg))
     .findLast(
       (point) =>
         isOnPlane(point) && !findSnapPoint(elements, point, 1.6 * getSnapDistance(viewport)),
     );
-  if (!emptySpot) throw new Error(`There is no empty paper at ${directionDeg}° from the needle`);
-  driver.tap(emptySpot);
+  if (!tapPosition) throw new Error(`There is no empty paper at ${directionDeg}° from the needle`);
+  driver.tap(tapPosition);
 }
 
 function drawArc(driver: ToolDriver, { center, fromDeg, toDeg }: OperationOf<'drawArc'>) {
